@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import {
+  contentIdSchema,
+  createTextSchema,
+  doseUnitSchema,
+  idSchema,
+  parameterSchema,
+  timestampSchema,
+  waitMinutesSchema,
+} from '../../http/fieldSchemas';
+
+export const actionPlanSchema = z
+  .object({
+    id: idSchema,
+    tubId: idSchema,
+    testId: idSchema,
+    status: z.enum(['open', 'completed', 'superseded']),
+    outcome: z.enum(['balanced', 'balancedSoFar', 'needsBalancing']),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+  })
+  .meta({ id: 'ActionPlan' });
+
+export const planStepSchema = z
+  .object({
+    id: idSchema,
+    tubId: idSchema,
+    planId: idSchema,
+    order: z.int().min(1).max(1000),
+    kind: z.enum(['dose', 'action', 'note', 'retest']),
+    title: createTextSchema(1, 200),
+    instruction: createTextSchema(1, 2000),
+    productId: contentIdSchema.optional(),
+    amount: z.number().positive().max(100_000).optional(),
+    unit: doseUnitSchema.optional(),
+    parameter: parameterSchema.optional(),
+    fromValue: z.number().min(0).max(2000).optional(),
+    toValue: z.number().min(0).max(2000).optional(),
+    waitMinutes: waitMinutesSchema,
+    done: z.boolean(),
+    doneAt: timestampSchema.optional(),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+  })
+  .meta({ id: 'PlanStep' });

@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+export const errorDetailSchema = z
+  .object({ code: z.string(), message: z.string(), field: z.string().optional() })
+  .meta({ id: 'ErrorDetail' });
+
+export const errorResponseSchema = z
+  .object({ error: errorDetailSchema })
+  .meta({ id: 'ErrorResponse' });
