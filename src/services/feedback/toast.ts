@@ -1,0 +1,23 @@
+import Toast from 'react-native-toast-message';
+
+const MIN_VISIBLE_MS = 3000;
+const VISIBLE_MS_PER_CHARACTER = 70;
+
+export function showToast(message: string, type: 'success' | 'error' = 'success'): void {
+  Toast.show({
+    type,
+    text1: message,
+    visibilityTime: Math.max(MIN_VISIBLE_MS, message.length * VISIBLE_MS_PER_CHARACTER),
+  });
+}
+
+/** Awaits a local write and tells the owner when it fails. Resolves to true on success. */
+export async function awaitSave(write: Promise<unknown>): Promise<boolean> {
+  try {
+    await write;
+    return true;
+  } catch {
+    showToast("That couldn't be saved. Free up some space on your phone and try again.", 'error');
+    return false;
+  }
+}

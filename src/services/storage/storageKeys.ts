@@ -1,0 +1,24 @@
+/** The format version is part of every key. A new format needs a tested migration. */
+const KEY_PREFIX = 'evenwater/v1';
+
+export const SIGNED_IN_USER_KEY = `${KEY_PREFIX}/user`;
+export const CONTENT_KEY = `${KEY_PREFIX}/content`;
+
+export interface UserKeys {
+  prefix: string;
+  syncState: string;
+  deviceState: string;
+  queuePrefix: string;
+  recordsPrefix: string;
+}
+
+export function getUserKeys(userId: string): UserKeys {
+  const prefix = `${KEY_PREFIX}/users/${userId}/`;
+  return {
+    prefix,
+    syncState: `${prefix}sync`,
+    deviceState: `${prefix}device`,
+    queuePrefix: `${prefix}queue/`,
+    recordsPrefix: `${prefix}records/`,
+  };
+}

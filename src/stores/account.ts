@@ -1,0 +1,120 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { User } from '@/domain/types';
+import { createAccountApi, type AccountApi } from '@/services/api/accountApi';
+import { ApiError } from '@/services/api/ApiError';
+import type { Session } from '@/services/api/authApi';
+import { createHttpClient } from '@/services/api/httpClient';
+import type { PlatformServices } from '@/services/platform/types';
+import { Replica } from '@/services/sync/Replica';
+import { SyncEngine, type SyncPhase } from '@/services/sync/SyncEngine';
+import type { Edit, Snapshot } from '@/services/sync/types';
+import { buildSupersedeEdits } from './actions/supersedePlans';
+import { openContentStore, type ContentState } from './contentStore';
+import { openDeviceStore, type DeviceStore } from './deviceStore';
+
+export interface SyncStatus {
+  isOnline: boolean;
+  phase: SyncPhase;
+  /** The cause of the `failed` phase: an ApiError, or a storage error. */
+  error?: unknown;
+  lastSyncedAt?: Date;
+}
+
+/** The stores and operations of the signed-in user. */
+export interface Account {
+  user: User;
+  api: AccountApi;
+  recordStore: StoreApi<Snapshot>;
+  contentStore: StoreApi<ContentState>;
+  deviceStore: DeviceStore;
+  syncStore: StoreApi<SyncStatus>;
+  createId: () => string;
+  getNow: () => Date;
+  /** The one write path: stores the edits, supersedes outdated plans and starts a sync. */
+  commit: (buildEdits: (snapshot: Snapshot) => Edit[]) => Promise<void>;
+  discardRejected: Replica['discardRejected'];
+  loadOlderRecords: Replica['loadOlderRecords'];
+  loadRecordsSince: Replica['loadRecordsSince'];
+  /** Syncs records and content. Never rejects: the outcome is in `syncStore`. */
+  refresh: () => Promise<void>;
+  /** Stops syncing. Resolves once the account no longer writes to storage. */
+  close: () => Promise<void>;
+}
+
+export interface AccountOptions {
+  services: Pick<PlatformServices, 'httpConfig' | 'storage' | 'connectivity' | 'createId'>;
+  session: Session;
+  getNow: () => Date;
+  onUnauthorized: () => void;
+  onRejected: (rejectedCount: number) => void;
+}
+
+export async function openAccount({
+  services,
+  session,
+  getNow,
+  onUnauthorized,
+  onRejected,
+}: AccountOptions): Promise<Account> {
+  const { storage, createId } = services;
+  const { token, user } = session;
+  const api = createAccountApi(createHttpClient(services.httpConfig, { token, onUnauthorized }));
+  const [replica, contentStore, deviceStore] = await Promise.all([
+    Replica.open({ userId: user.id, storage, createId, getNow }),
+    openContentStore(storage, api),
+    openDeviceStore(storage, user.id),
+  ]);
+
+  const recordStore = createStore<Snapshot>(() => replica.getSnapshot());
+  replica.subscribe((snapshot) => recordStore.setState(snapshot));
+  const syncStore = createStore<SyncStatus>(() => ({ isOnline: true, phase: 'idle' }));
+
+  const engine = new SyncEngine({
+    userId: user.id,
+    replica,
+    api,
+    onRejected,
+    onPullComplete: () => replica.commit(buildSupersedeEdits),
+    onPhaseChange(phase, error) {
+      syncStore.setState(
+        phase === 'idle' ? { phase, error, lastSyncedAt: getNow() } : { phase, error },
+      );
+      // 409: the token belongs to another user than this queue does.
+      if (error instanceof ApiError && error.status === 409) onUnauthorized();
+    },
+  });
+
+  async function refresh(): Promise<void> {
+    await Promise.all([contentStore.getState().refreshContent(), engine.requestSync()]);
+  }
+
+  const unsubscribeFromConnectivity = services.connectivity.subscribe((isOnline) => {
+    const hasReconnected = isOnline && !syncStore.getState().isOnline;
+    syncStore.setState({ isOnline });
+    if (hasReconnected) void refresh();
+  });
+
+  return {
+    user,
+    api,
+    recordStore,
+    contentStore,
+    deviceStore,
+    syncStore,
+    createId,
+    getNow,
+    refresh,
+    async commit(buildEdits) {
+      await replica.commit(buildEdits);
+      await replica.commit(buildSupersedeEdits);
+      if (syncStore.getState().isOnline) void engine.requestSync();
+    },
+    discardRejected: (recordId) => replica.discardRejected(recordId),
+    loadOlderRecords: (tubId) => replica.loadOlderRecords(tubId),
+    loadRecordsSince: (tubId, startDate) => replica.loadRecordsSince(tubId, startDate),
+    close() {
+      unsubscribeFromConnectivity();
+      return engine.stop();
+    },
+  };
+}

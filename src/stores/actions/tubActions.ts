@@ -1,0 +1,50 @@
+import type { Tub } from '@/domain/types';
+import { createDeletion, createUpsert } from '@/services/sync/edits';
+import type { Edit, Snapshot } from '@/services/sync/types';
+import type { Account } from '@/stores/account';
+import { selectTub } from '@/stores/selectors';
+
+export type TubFields = Omit<Tub, 'id' | 'createdAt' | 'updatedAt'>;
+
+export function setActiveTub(account: Account, tubId: string): Promise<void> {
+  return account.deviceStore.saveState(() => ({ activeTubId: tubId }));
+}
+
+/** Creates the tub and makes it the active one. */
+export async function createTub(account: Account, fields: TubFields): Promise<void> {
+  const id = account.createId();
+  await account.commit(() => [
+    createUpsert('tubs', { ...fields, id, createdAt: account.getNow().toISOString() }),
+  ]);
+  await setActiveTub(account, id);
+}
+
+/** A new `fillDate` without its own `refilledAt` clears the time of the previous refill. */
+export function buildTubEdits(
+  snapshot: Snapshot,
+  tubId: string,
+  changes: Partial<TubFields>,
+): Edit[] {
+  const tub = selectTub(snapshot, tubId);
+  if (!tub) return [];
+  const keepsFillDate = (changes.fillDate ?? tub.fillDate) === tub.fillDate;
+  return [
+    createUpsert('tubs', {
+      ...tub,
+      refilledAt: keepsFillDate ? tub.refilledAt : undefined,
+      ...changes,
+    }),
+  ];
+}
+
+export function updateTub(
+  account: Account,
+  tubId: string,
+  changes: Partial<TubFields>,
+): Promise<void> {
+  return account.commit((snapshot) => buildTubEdits(snapshot, tubId, changes));
+}
+
+export function deleteTub(account: Account, tubId: string): Promise<void> {
+  return account.commit(() => [createDeletion('tubs', tubId, tubId)]);
+}

@@ -1,0 +1,42 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { KeyValueStorage } from '@/services/platform/types';
+import { createMutex } from '@/services/storage/createMutex';
+import { readJson, writeJson } from '@/services/storage/jsonStorage';
+import { getUserKeys } from '@/services/storage/storageKeys';
+
+export interface GuideProgress {
+  /** Distinguishes the doses of this run of the guide from those of earlier runs. */
+  runId: string;
+  doneStepIds: string[];
+}
+
+/** A user's state that is stored on this device and not synced. */
+export interface DeviceState {
+  activeTubId?: string;
+  /** Keyed by `${tubId}/${guideId}`. */
+  guideProgress: Record<string, GuideProgress | undefined>;
+}
+
+export interface DeviceStore extends StoreApi<DeviceState> {
+  /** Stores the update and only then shows it. Rejects when the write fails. */
+  saveState: (buildUpdate: (state: DeviceState) => Partial<DeviceState>) => Promise<void>;
+}
+
+export async function openDeviceStore(
+  storage: KeyValueStorage,
+  userId: string,
+): Promise<DeviceStore> {
+  const key = getUserKeys(userId).deviceState;
+  const stored = await readJson<DeviceState>(storage, key);
+  const store = createStore<DeviceState>(() => ({ guideProgress: {}, ...stored }));
+  const runExclusive = createMutex();
+  return {
+    ...store,
+    saveState: (buildUpdate) =>
+      runExclusive(async () => {
+        const next = { ...store.getState(), ...buildUpdate(store.getState()) };
+        await writeJson(storage, key, next);
+        store.setState(next);
+      }),
+  };
+}

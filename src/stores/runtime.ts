@@ -1,0 +1,23 @@
+import type { StoreApi } from 'zustand';
+import type { PlatformServices } from '@/services/platform/types';
+import { createClockStore, type ClockState } from './clockStore';
+import { createSessionStore, type SessionState } from './sessionStore';
+
+/** The state that lives as long as the app does. */
+export interface Runtime {
+  services: PlatformServices;
+  clockStore: StoreApi<ClockState>;
+  sessionStore: StoreApi<SessionState>;
+}
+
+export function createRuntime(
+  services: PlatformServices,
+  onRejected: (rejectedCount: number) => void,
+): Runtime {
+  const getNow = (): Date => new Date();
+  return {
+    services,
+    clockStore: createClockStore(getNow),
+    sessionStore: createSessionStore({ services, getNow, onRejected }),
+  };
+}
