@@ -1,0 +1,62 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
+import { ICON_FONT_ASSETS } from '@/components/ui/Icon';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { RuntimeContext } from '@/hooks/useRuntime';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { showToast } from '@/services/feedback/toast';
+import type { PlatformServices } from '@/services/platform/types';
+import { createRuntime } from '@/stores/runtime';
+import { DARK_THEME, LIGHT_THEME } from '@/theme/colors';
+import { FONT_ASSETS } from '@/theme/typography';
+import { ThemeContext } from '@/theme/useTheme';
+
+function reportRejection(): void {
+  showToast("A change couldn't be synced. It is still on this phone, marked Not synced.", 'error');
+}
+
+export interface AppProps {
+  services: PlatformServices;
+  /** Called when the first screen can be shown. */
+  onReady?: () => void;
+}
+
+export function App({ services, onReady }: AppProps): ReactElement {
+  const [runtime] = useState(() => createRuntime(services, reportRejection));
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
+  const isRestoring = useStore(runtime.sessionStore, (session) => session.status === 'restoring');
+  // After a font error the app starts with the system font.
+  const isReady = (areFontsLoaded || fontError !== null) && !isRestoring;
+
+  useEffect(() => {
+    void runtime.sessionStore.getState().restoreSession();
+  }, [runtime]);
+
+  useEffect(() => {
+    if (isReady) onReady?.();
+  }, [isReady, onReady]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <RuntimeContext value={runtime}>
+            <ThemeContext value={theme}>
+              <StatusBar style="auto" />
+              <ConfirmProvider>{isReady && <RootNavigator />}</ConfirmProvider>
+              <ToastHost />
+            </ThemeContext>
+          </RuntimeContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { AppText, Badge, Button, Column, TaskCard } from '@/components/ui';
+import type { TailoredStep } from '@/domain/content/tailoring';
+import type { DoseWarning } from '@/domain/doses/doseGuards';
+import { formatEquivalents } from '@/domain/doses/measure';
+import type { Units } from '@/domain/types';
+import { DoseWarnings } from './DoseWarnings';
+
+interface InstructionStepCardProps {
+  step: TailoredStep;
+  units: Units;
+  isDone: boolean;
+  /** The current step is outlined and starts expanded. */
+  isCurrent: boolean;
+  warnings: readonly DoseWarning[];
+  onToggle: () => void;
+}
+
+function StepLinks({ step }: { step: TailoredStep }): ReactElement | null {
+  const navigation = useNavigation();
+  const { guideId, problemId, opensNewTest } = step;
+  if (!guideId && !problemId && !opensNewTest) return null;
+  const linkProps = {
+    variant: 'secondary',
+    isCompact: true,
+    trailingIcon: 'arrow-forward',
+  } as const;
+  return (
+    <Column gap="sm" align="flex-start">
+      {opensNewTest && (
+        <Button {...linkProps} label="Log a test" onPress={() => navigation.navigate('NewTest')} />
+      )}
+      {guideId && (
+        <Button
+          {...linkProps}
+          label="Open the guide"
+          onPress={() => navigation.navigate('Guide', { guideId })}
+        />
+      )}
+      {problemId && (
+        <Button
+          {...linkProps}
+          label="Solve that problem"
+          onPress={() => navigation.navigate('Problem', { problemId })}
+        />
+      )}
+    </Column>
+  );
+}
+
+/** One step of a guide or of a problem's remedy. */
+export function InstructionStepCard({
+  step,
+  units,
+  isDone,
+  isCurrent,
+  warnings,
+  onToggle,
+}: InstructionStepCardProps): ReactElement {
+  // A manual choice holds until the step becomes, or stops being, the current one.
+  const [choice, setChoice] = useState({ isCurrent, isExpanded: isCurrent });
+  const isExpanded = choice.isCurrent === isCurrent ? choice.isExpanded : isCurrent;
+  const { dose } = step;
+  const doseSummary =
+    dose && [dose.product.name, formatEquivalents(dose, units)].filter(Boolean).join(' · ');
+
+  return (
+    <TaskCard
+      testID={`step-${step.id}`}
+      title={step.title}
+      subtitle={doseSummary ?? (isExpanded ? undefined : step.summary)}
+      isDone={isDone}
+      onToggle={onToggle}
+      dose={dose && { amount: dose.amount, unit: dose.product.doseUnit }}
+      badge={step.isSafety && !dose && <Badge label="Safety" icon="warning" tone="amber" />}
+      notice={!isDone && warnings.length > 0 && <DoseWarnings warnings={warnings} />}
+      isCurrent={isCurrent}
+      isExpanded={isExpanded}
+      onToggleExpanded={() => setChoice({ isCurrent, isExpanded: !isExpanded })}
+    >
+      <AppText color="secondary">{step.body}</AppText>
+      {dose && (
+        <AppText variant="small" color={step.isSafety ? 'amber' : 'secondary'}>
+          {dose.product.safety}
+        </AppText>
+      )}
+      <StepLinks step={step} />
+    </TaskCard>
+  );
+}

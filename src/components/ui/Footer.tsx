@@ -1,0 +1,62 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useBottomMargin } from '@/hooks/useBottomClearance';
+import { applyOpacity } from '@/theme/colors';
+import { PAGE_MARGIN, SPACING } from '@/theme/metrics';
+import { createThemedStyles, useTheme } from '@/theme/useTheme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+
+interface FooterProps {
+  children: ReactNode;
+  /** Says why the button is disabled. */
+  hint?: string;
+}
+
+/** Pins a screen's actions above the keyboard, with a way to close it: iOS's decimal pad has none. */
+export function Footer({ children, hint }: FooterProps): ReactElement {
+  const styles = useStyles();
+  const { background } = useTheme();
+  const bottomMargin = useBottomMargin();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  return (
+    <KeyboardStickyView offset={{ opened: bottomMargin - SPACING.sm }}>
+      <LinearGradient colors={[applyOpacity(background, 0), background]} style={styles.fade} />
+      <View style={[styles.footer, { paddingBottom: bottomMargin }]}>
+        {hint && (
+          <AppText variant="small" color="secondary" align="center" aria-live="polite">
+            {hint}
+          </AppText>
+        )}
+        <Row>
+          <Column fill gap="sm">
+            {children}
+          </Column>
+          {isKeyboardVisible && (
+            <IconButton icon="chevron-down" label="Hide keyboard" onPress={Keyboard.dismiss} />
+          )}
+        </Row>
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  fade: {
+    position: 'absolute',
+    top: -SPACING.xl,
+    left: 0,
+    right: 0,
+    height: SPACING.xl,
+    pointerEvents: 'none',
+  },
+  footer: {
+    backgroundColor: theme.background,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingTop: SPACING.xs,
+    gap: SPACING.sm,
+  },
+}));

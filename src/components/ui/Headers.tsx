@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE, PAGE_MARGIN, SPACING } from '@/theme/metrics';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { PressableScale } from './PressableScale';
+
+const MAX_HEADER_FONT_SCALE = 1.3;
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+}
+
+interface StackHeaderProps extends HeaderProps {
+  /** Replaces going back to the previous screen. */
+  onBack?: () => void;
+}
+
+export function StackHeader({ title, subtitle, trailing, onBack }: StackHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Row gap="md" style={styles.header}>
+      <IconButton icon="chevron-back" label="Back" onPress={onBack ?? navigation.goBack} />
+      <Column fill>
+        <AppText
+          variant="heading"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+        {subtitle && (
+          <AppText
+            variant="small"
+            color="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
+            {subtitle}
+          </AppText>
+        )}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
+
+interface TabHeaderProps extends HeaderProps {
+  /** Turns the title into a drop-down button. */
+  titleAction?: { label: string; onPress: () => void };
+}
+
+export function TabHeader({
+  title,
+  subtitle,
+  trailing,
+  titleAction,
+}: TabHeaderProps): ReactElement {
+  const titleBlock = (
+    <>
+      {subtitle && (
+        <AppText
+          variant="small"
+          color="secondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
+          {subtitle}
+        </AppText>
+      )}
+      <Row gap="xs">
+        <AppText
+          variant="display26"
+          role={titleAction ? undefined : 'heading'}
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {titleAction && <Icon name="chevron-down" size={18} color="secondary" />}
+      </Row>
+    </>
+  );
+  return (
+    <Row gap="md" style={styles.header}>
+      {titleAction ? (
+        <PressableScale
+          aria-label={titleAction.label}
+          onPress={titleAction.onPress}
+          pressedScale={0.98}
+          style={styles.titleBlock}
+        >
+          {titleBlock}
+        </PressableScale>
+      ) : (
+        <Column style={styles.titleBlock}>{titleBlock}</Column>
+      )}
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  titleBlock: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingLeft: SPACING.xs,
+  },
+  title: { flexShrink: 1 },
+});

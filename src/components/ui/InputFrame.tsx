@@ -1,0 +1,83 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import type { Tone } from '@/theme/colors';
+import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
+import { Row } from './Layout';
+
+export interface InputFrameProps extends TextInputProps {
+  label: string;
+  ref?: Ref<TextInput>;
+  /** Colours the border, which otherwise shows the focus. */
+  tone?: Tone;
+  /** Use `raised` inside a card or sheet. */
+  surface?: 'card' | 'raised';
+  trailing?: ReactNode;
+  frameStyle?: StyleProp<ViewStyle>;
+}
+
+/** The bordered text input that TextField and NumericField share. */
+export function InputFrame({
+  label,
+  tone,
+  surface = 'card',
+  trailing,
+  frameStyle,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputFrameProps): ReactElement {
+  const theme = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const borderTone = tone ?? (isFocused ? 'accent' : undefined);
+  const borderColor = borderTone ? theme.tones[borderTone].mark : theme.border;
+  return (
+    <Row
+      gap="xs"
+      style={[styles.frame, { backgroundColor: theme[surface], borderColor }, frameStyle]}
+    >
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={theme.secondaryText}
+        selectionColor={theme.tones.accent.mark}
+        keyboardAppearance={theme.isDark ? 'dark' : 'light'}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, { color: theme.text }, style]}
+        {...inputProps}
+      />
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    minHeight: CONTROL_HEIGHT,
+    borderRadius: RADIUS.md,
+    borderWidth: 1.5,
+    paddingHorizontal: SPACING.md,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingVertical: 0,
+    paddingHorizontal: 2,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useBottomMargin } from '@/hooks/useBottomClearance';
+import { PAGE_MARGIN, RADIUS, SPACING, TAB_BAR } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+
+function ToastCard({ icon, message }: { icon: IconName; message?: string }): ReactElement | null {
+  const styles = useStyles();
+  if (!message) return null;
+  return (
+    <Row role="alert" aria-live="polite" style={styles.toast}>
+      <Icon name={icon} color="inverse" />
+      <AppText variant="bodyMedium" color="inverse" style={styles.message}>
+        {message}
+      </AppText>
+    </Row>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: ({ text1 }) => <ToastCard icon="checkmark-circle" message={text1} />,
+  error: ({ text1 }) => <ToastCard icon="alert-circle" message={text1} />,
+};
+
+export function ToastHost(): ReactElement {
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={useBottomMargin() + TAB_BAR.height + SPACING.md}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  toast: {
+    marginHorizontal: PAGE_MARGIN,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.lg,
+    backgroundColor: theme.text,
+  },
+  message: { flexShrink: 1 },
+}));

@@ -1,0 +1,59 @@
+import { listDoseWarnings, type DoseWarning } from '@/domain/doses/doseGuards';
+import type { Product } from '@/domain/types';
+import { awaitSave } from '@/services/feedback/toast';
+import { recordDose, type BuildRelatedEdits, type DoseEntry } from '@/stores/actions/doseActions';
+import { useAccount, useContent } from './useAccount';
+import { useActiveTub, useCurrentTest, useTubRecords } from './useActiveTub';
+import { useConfirm } from './useConfirm';
+import { useNow, useServices } from './useRuntime';
+
+interface ConfirmDoseOptions {
+  buildRelatedEdits?: BuildRelatedEdits;
+  /** Ids of the earlier parts of a split dose, which do not count as a repeat. */
+  splitDoseIds?: readonly string[];
+}
+
+interface DoseConfirmation {
+  /** Returns the warnings to show beside an offered dose. */
+  listWarnings: (product: Product, splitDoseIds?: readonly string[]) => DoseWarning[];
+  /** Asks first when a guard applies, then logs the dose. Resolves to true once it is stored. */
+  confirmDose: (entry: Omit<DoseEntry, 'tubId'>, options?: ConfirmDoseOptions) => Promise<boolean>;
+}
+
+/** Every screen that offers a dose for the active tub goes through this hook. */
+export function useConfirmDose(): DoseConfirmation {
+  const account = useAccount();
+  const { haptics } = useServices();
+  const requestConfirmation = useConfirm();
+  const guardInput = {
+    tub: useActiveTub(),
+    content: useContent(),
+    doseRecords: useTubRecords('doses'),
+    currentTest: useCurrentTest(),
+    now: useNow(),
+  };
+
+  const listWarnings: DoseConfirmation['listWarnings'] = (product, splitDoseIds) =>
+    listDoseWarnings({ ...guardInput, product, splitDoseIds });
+
+  const confirmDose: DoseConfirmation['confirmDose'] = async (entry, options) => {
+    const warnings = listWarnings(entry.product, options?.splitDoseIds);
+    if (warnings.length > 0) {
+      const isConfirmed = await requestConfirmation({
+        title: `Add ${entry.product.name} now?`,
+        message: warnings.map((warning) => warning.message).join('\n\n'),
+        confirmLabel: 'Add it anyway',
+        cancelLabel: 'Not now',
+        isDestructive: true,
+      });
+      if (!isConfirmed) return false;
+    }
+    const isSaved = await awaitSave(
+      recordDose(account, { ...entry, tubId: guardInput.tub.id }, options?.buildRelatedEdits),
+    );
+    if (isSaved) haptics.playSuccess();
+    return isSaved;
+  };
+
+  return { listWarnings, confirmDose };
+}

@@ -1,0 +1,9 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { StackParamList } from './routes';
+
+export const Stack = createNativeStackNavigator<StackParamList>();
+
+export const STACK_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
