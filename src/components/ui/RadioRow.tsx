@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useServices } from '@/hooks/useRuntime';
+import { CONTROL_HEIGHT, SPACING } from '@/theme/metrics';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Column } from './Layout';
+import { PressableScale } from './PressableScale';
+
+interface RadioRowProps {
+  title: string;
+  subtitle?: string;
+  badge?: ReactNode;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+/** One choice of a vertical list. Its parent has the `radiogroup` role. */
+export function RadioRow({
+  title,
+  subtitle,
+  badge,
+  isSelected,
+  onSelect,
+}: RadioRowProps): ReactElement {
+  const { haptics } = useServices();
+  return (
+    <PressableScale
+      role="radio"
+      aria-checked={isSelected}
+      pressedScale={0.98}
+      onPress={() => {
+        haptics.playSelection();
+        onSelect();
+      }}
+      style={styles.row}
+    >
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        color={isSelected ? 'accent' : 'secondary'}
+        size={28}
+      />
+      <Column fill align="flex-start">
+        <AppText variant="heading">{title}</AppText>
+        {subtitle && (
+          <AppText variant="small" color="secondary">
+            {subtitle}
+          </AppText>
+        )}
+        {badge}
+      </Column>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+});
