@@ -9,12 +9,11 @@ import type {
 import { version } from '../../package.json';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createPreviewNotifications } from './createPreviewNotifications';
-
-const TOKEN_KEY = 'preview/token';
+import { DATABASE_NAME, OBJECT_STORE_NAME, TOKEN_KEY } from './storageNames';
 
 /** IndexedDB, because the localStorage quota of about 5 MB cannot hold years of tests. */
 function createStorage(): KeyValueStorage {
-  const store = createStore('evenwater', 'entries');
+  const store = createStore(DATABASE_NAME, OBJECT_STORE_NAME);
   return {
     getAllKeys: () => keys<string>(store),
     getMany: (requestedKeys) => getMany<string | undefined>([...requestedKeys], store),

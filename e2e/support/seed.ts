@@ -1,0 +1,145 @@
+import { startOfWeek, subDays, subHours } from 'date-fns';
+import { randomUUID } from 'node:crypto';
+import { deriveId } from '@/domain/deriveId';
+import { formatCalendarDate } from '@/domain/format/dates';
+import type {
+  ActionPlan,
+  DoseRecord,
+  PlanStep,
+  Settings,
+  TaskCompletion,
+  Tub,
+  WaterTest,
+} from '@/domain/types';
+import { buildDose, buildTest, buildTub } from '../../dev/testing/fixtures';
+import type { TestAccount } from './account';
+
+export function getTimestampHoursAgo(hours: number): string {
+  return subHours(new Date(), hours).toISOString();
+}
+
+export function getDateDaysAgo(days: number): string {
+  return formatCalendarDate(subDays(new Date(), days));
+}
+
+function getCurrentTimestamp(): string {
+  return new Date().toISOString();
+}
+
+/** Defaults to "Garden tub": 1,500 L, chlorine, filled 12 days ago. */
+export async function seedTub(account: TestAccount, overrides: Partial<Tub> = {}): Promise<Tub> {
+  const now = getCurrentTimestamp();
+  const tub = buildTub({
+    fillDate: getDateDaysAgo(12),
+    createdAt: now,
+    updatedAt: now,
+    ...overrides,
+  });
+  await account.pushRecords({ tubs: [tub] });
+  return tub;
+}
+
+/** Defaults to a test taken now. Only the readings in `overrides` are set. */
+export async function seedTest(
+  account: TestAccount,
+  tub: Tub,
+  overrides: Partial<WaterTest>,
+): Promise<WaterTest> {
+  const now = getCurrentTimestamp();
+  const test = buildTest({ tubId: tub.id, testedAt: now, updatedAt: now, ...overrides });
+  await account.pushRecords({ tests: [test] });
+  return test;
+}
+
+/** Defaults to an open plan without steps. */
+export async function seedPlan(
+  account: TestAccount,
+  test: WaterTest,
+  overrides: Partial<ActionPlan> = {},
+): Promise<ActionPlan> {
+  const plan: ActionPlan = {
+    id: randomUUID(),
+    tubId: test.tubId,
+    testId: test.id,
+    status: 'open',
+    outcome: 'needsBalancing',
+    createdAt: test.testedAt,
+    updatedAt: getCurrentTimestamp(),
+    ...overrides,
+  };
+  await account.pushRecords({ plans: [plan] });
+  return plan;
+}
+
+/** Defaults to an unticked first step without a product. */
+export async function seedStep(
+  account: TestAccount,
+  plan: ActionPlan,
+  overrides: Partial<PlanStep> = {},
+): Promise<PlanStep> {
+  const step: PlanStep = {
+    id: randomUUID(),
+    tubId: plan.tubId,
+    planId: plan.id,
+    order: 1,
+    kind: overrides.productId ? 'dose' : 'action',
+    title: 'Run the jets',
+    instruction: 'Run the jets with the cover open.',
+    waitMinutes: 30,
+    done: false,
+    createdAt: plan.createdAt,
+    updatedAt: getCurrentTimestamp(),
+    ...overrides,
+  };
+  await account.pushRecords({ steps: [step] });
+  return step;
+}
+
+/** Defaults to the label dose of the product, added now. */
+export async function seedDose(
+  account: TestAccount,
+  tub: Tub,
+  productId: string,
+  overrides: Partial<DoseRecord> = {},
+): Promise<DoseRecord> {
+  const now = getCurrentTimestamp();
+  const dose = buildDose(productId, { tubId: tub.id, addedAt: now, updatedAt: now, ...overrides });
+  await account.pushRecords({ doses: [dose] });
+  return dose;
+}
+
+/** Defaults to a task completed now. `weekStart` defaults to the week of `completedAt`. */
+export async function seedCompletion(
+  account: TestAccount,
+  tub: Tub,
+  taskId: string,
+  overrides: Partial<TaskCompletion> = {},
+): Promise<TaskCompletion> {
+  const now = getCurrentTimestamp();
+  const {
+    completedAt = now,
+    weekStart = formatCalendarDate(startOfWeek(completedAt, { weekStartsOn: 1 })),
+  } = overrides;
+  const completion: TaskCompletion = {
+    id: deriveId(tub.id, taskId, weekStart),
+    tubId: tub.id,
+    taskId,
+    weekStart,
+    completedAt,
+    updatedAt: now,
+    ...overrides,
+  };
+  await account.pushRecords({ completions: [completion] });
+  return completion;
+}
+
+export async function seedSettings(
+  account: TestAccount,
+  changes: Partial<Settings>,
+): Promise<void> {
+  const { settings } = await account.pullRecords();
+  const updatedAt = getCurrentTimestamp();
+  await account.pushRecords({
+    settings: settings.map((stored) => ({ ...stored, updatedAt, ...changes })),
+  });
+}
