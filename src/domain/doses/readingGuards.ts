@@ -39,3 +39,8 @@ export function isFalseCombinedChlorine({ test, content, doseRecords }: ReadingC
     (dose) => dose.productId === PRODUCT_IDS.nonChlorineShock,
   );
 }
+
+/** Very high sanitizer skews the pH reagent, and a bleached zero may hide very high sanitizer. */
+export function isPhUnreliable(context: ReadingContext): boolean {
+  return isSanitizerVeryHigh(context) || isBleachedZero(context);
+}

@@ -1,0 +1,39 @@
+import { formatTimeInSentence } from '@/domain/format/dates';
+import { formatCount } from '@/domain/format/numbers';
+import type { Verdict } from './getVerdict';
+
+export interface NextAction {
+  headline: string;
+  target: 'plan' | 'newTest' | 'drainGuide' | 'explanation';
+}
+
+/** `remainingStepCount` counts the unticked steps of an open plan that is not outdated. */
+export function getNextAction(
+  { answer, cause, wait }: Verdict,
+  remainingStepCount: number,
+  now: Date,
+): NextAction {
+  const hasRemainingSteps = remainingStepCount > 0;
+  if (cause === 'lineCleaner')
+    return { headline: 'Drain and refill before anyone gets in', target: 'drainGuide' };
+
+  if (wait) {
+    const waitText = `Wait until ${formatTimeInSentence(wait.end, now)}`;
+    return hasRemainingSteps
+      ? { headline: `${waitText} for the next step`, target: 'plan' }
+      : { headline: `${waitText}, then test`, target: 'explanation' };
+  }
+
+  if (answer === 'goodToGo')
+    return { headline: 'Enjoy your soak', target: hasRemainingSteps ? 'plan' : 'explanation' };
+  if (hasRemainingSteps)
+    return {
+      headline: `${formatCount(remainingStepCount, 'step')} to balanced water`,
+      target: 'plan',
+    };
+  if (cause === 'refill') return { headline: 'Test your fresh water', target: 'newTest' };
+  return {
+    headline: answer === 'testFirst' ? 'Time for a quick test' : 'Retest before anyone gets in',
+    target: 'newTest',
+  };
+}
