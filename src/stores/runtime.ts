@@ -1,12 +1,17 @@
 import type { StoreApi } from 'zustand';
 import type { PlatformServices } from '@/services/platform/types';
 import { createClockStore, type ClockState } from './clockStore';
+import {
+  createNotificationPermissionStore,
+  type NotificationPermissionState,
+} from './notificationPermissionStore';
 import { createSessionStore, type SessionState } from './sessionStore';
 
 /** The state that lives as long as the app does. */
 export interface Runtime {
   services: PlatformServices;
   clockStore: StoreApi<ClockState>;
+  notificationPermissionStore: StoreApi<NotificationPermissionState>;
   sessionStore: StoreApi<SessionState>;
 }
 
@@ -18,6 +23,7 @@ export function createRuntime(
   return {
     services,
     clockStore: createClockStore(getNow),
+    notificationPermissionStore: createNotificationPermissionStore(services.notifications),
     sessionStore: createSessionStore({ services, getNow, onRejected }),
   };
 }
