@@ -1,7 +1,9 @@
 import { calculateAmount, SOAK_LITRES_PER_FILTER, type Dose } from '@/domain/doses/doseAmount';
+import { formatIdealRange } from '@/domain/format/numbers';
 import { formatVolume } from '@/domain/format/units';
-import type { InstructionStep, Tub, TubCondition, Units } from '@/domain/types';
-import { getProduct, type Catalogue } from './catalogue';
+import { getSanitizerParameter } from '@/domain/readings/parameters';
+import type { CareTask, InstructionStep, Tub, TubCondition, Units } from '@/domain/types';
+import { getProduct, getRange, type Catalogue } from './catalogue';
 
 const LOW_LITRES_PER_SEAT = 200;
 const FILTER_PHRASES = ['the filter', 'both filters', 'all three filters', 'all four filters'];
@@ -33,7 +35,8 @@ export function matchesCondition(tub: Tub, condition: TubCondition | undefined):
 }
 
 /** Replaces each `{placeholder}` in content text with its value for this tub. */
-export function tailorText(text: string, { tub, units }: TailoringContext): string {
+export function tailorText(text: string, { tub, units, content }: TailoringContext): string {
+  if (!text.includes('{')) return text;
   const values: Record<string, string | undefined> = {
     sanitizer: tub.sanitizer,
     volume: formatVolume(tub.volumeLitres, units),
@@ -41,6 +44,10 @@ export function tailorText(text: string, { tub, units }: TailoringContext): stri
     eachFilter: tub.filterCount === 1 ? 'the filter' : 'each filter',
     soakVolume: formatVolume(tub.filterCount * SOAK_LITRES_PER_FILTER, units),
     maxTemperature: units === 'metric' ? '40 °C' : '104 °F',
+    phRange: formatIdealRange(getRange(content, 'ph')),
+    alkalinityRange: formatIdealRange(getRange(content, 'totalAlkalinity')),
+    calciumRange: formatIdealRange(getRange(content, 'calciumHardness')),
+    sanitizerRange: formatIdealRange(getRange(content, getSanitizerParameter(tub.sanitizer))),
   };
   return text.replace(/\{(\w+)\}/g, (placeholder, name: string) => values[name] ?? placeholder);
 }
@@ -66,4 +73,12 @@ export function tailorSteps(
   return steps
     .filter((step) => matchesCondition(context.tub, step.condition))
     .map((step) => tailorStep(step, context));
+}
+
+/** Returns the time that a task or guide takes for this tub. */
+export function estimateMinutes(
+  { minutes, minutesPerFilter = 0 }: Pick<CareTask, 'minutes' | 'minutesPerFilter'>,
+  tub: Tub,
+): number {
+  return minutes + minutesPerFilter * tub.filterCount;
 }

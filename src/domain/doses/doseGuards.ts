@@ -25,6 +25,7 @@ export interface DoseWarning {
     | 'secondShock'
     | 'addedRecently'
     | 'waitInProgress'
+    | 'sanitizerHigh'
     | 'sanitizerVeryHigh'
     | 'bleachedZero'
     | 'falseCombinedChlorine';
@@ -43,7 +44,10 @@ export interface DoseGuardInput {
   now: Date;
 }
 
-function describeDose(dose: DoseRecord, { content, now }: DoseGuardInput): string {
+export function describeDose(
+  dose: DoseRecord,
+  { content, now }: Pick<DoseGuardInput, 'content' | 'now'>,
+): string {
   const productName = findProduct(content, dose.productId)?.name ?? 'a product';
   return `You added ${productName} at ${formatTimeInSentence(new Date(dose.addedAt), now)}.`;
 }

@@ -2,11 +2,14 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseCalendarDate } from '@/domain/format/dates';
 import { formatCount } from '@/domain/format/numbers';
-import type { Tub } from '@/domain/types';
+import type { CareTask, Tub } from '@/domain/types';
 
 const DRAIN_INTERVAL_DAYS = 90;
 const DRAIN_WARNING_DAY = 80;
 const FILTER_CLEAN_INTERVAL_DAYS = 30;
+
+/** A date of the tub that a care task or guide resets. */
+export type TubDateField = NonNullable<CareTask['resetsDate']>;
 
 export interface DueDate {
   date: Date;
@@ -37,6 +40,11 @@ export function getFilterCleanDueDate(
 ): DueDate {
   const startDate = tub.lastFilterCleanDate ?? tub.fillDate;
   return calculateDueDate(startDate, FILTER_CLEAN_INTERVAL_DAYS, FILTER_CLEAN_INTERVAL_DAYS, now);
+}
+
+/** Returns when the work that resets `field` is next due. */
+export function getResetDueDate(tub: Tub, field: TubDateField, now: Date): DueDate {
+  return field === 'fillDate' ? getDrainDueDate(tub, now) : getFilterCleanDueDate(tub, now);
 }
 
 /** Formats "In 5 days", "Due today" or "2 days overdue". */

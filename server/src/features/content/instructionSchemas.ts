@@ -24,5 +24,14 @@ export const instructionStepSchema = z
     guideId: contentIdSchema.optional(),
     problemId: contentIdSchema.optional(),
     opensNewTest: z.boolean().optional(),
+    taskId: contentIdSchema
+      .optional()
+      .meta({
+        description: 'A care task that is completed when the guide ends with this step done.',
+      }),
+    startsNewWater: z
+      .boolean()
+      .optional()
+      .meta({ description: 'Marks the step of a refill guide after which the old water is gone.' }),
   })
   .meta({ id: 'InstructionStep' });
