@@ -53,7 +53,7 @@ export function AccountNavigator(): ReactElement {
               <Stack.Screen
                 name="Problem"
                 component={ProblemScreen}
-                getId={({ params }) => params.problemId}
+                getId={({ params }) => `${params.problemId}/${params.nodeId ?? ''}`}
               />
               <Stack.Screen name="Guides" component={GuidesScreen} />
               <Stack.Screen

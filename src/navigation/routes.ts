@@ -24,7 +24,7 @@ export type StackParamList = {
   TestDetail: { testId: string };
   DoseCalculator: { productId?: string; parameter?: Parameter } | undefined;
   Problems: undefined;
-  Problem: { problemId: string };
+  Problem: { problemId: string; nodeId?: string };
   Guides: undefined;
   Guide: { guideId: string };
   Products: undefined;

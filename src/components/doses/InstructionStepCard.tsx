@@ -14,7 +14,10 @@ interface InstructionStepCardProps {
   /** The current step is outlined and starts expanded. */
   isCurrent: boolean;
   warnings: readonly DoseWarning[];
-  onToggle: () => void;
+  /** Replaces the measure of the dose, such as "Added at 18:05". */
+  statusText?: string;
+  /** Omit while the step cannot be ticked. */
+  onToggle?: () => void;
 }
 
 function StepLinks({ step }: { step: TailoredStep }): ReactElement | null {
@@ -56,6 +59,7 @@ export function InstructionStepCard({
   isDone,
   isCurrent,
   warnings,
+  statusText,
   onToggle,
 }: InstructionStepCardProps): ReactElement {
   // A manual choice holds until the step becomes, or stops being, the current one.
@@ -63,7 +67,8 @@ export function InstructionStepCard({
   const isExpanded = choice.isCurrent === isCurrent ? choice.isExpanded : isCurrent;
   const { dose } = step;
   const doseSummary =
-    dose && [dose.product.name, formatEquivalents(dose, units)].filter(Boolean).join(' · ');
+    dose &&
+    [dose.product.name, statusText ?? formatEquivalents(dose, units)].filter(Boolean).join(' · ');
 
   return (
     <TaskCard
