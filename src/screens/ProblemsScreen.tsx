@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { Page, TabHeader } from '@/components/ui';
+import { ProblemGrid } from '@/components/problems/ProblemGrid';
+import { Screen, SectionCaption, StackHeader } from '@/components/ui';
+import { useActiveTub } from '@/hooks/useActiveTub';
 
 export function ProblemsScreen(): ReactElement {
   return (
-    <Page>
-      <TabHeader title="Problems" />
-    </Page>
+    <Screen header={<StackHeader title="Fix a problem" subtitle={useActiveTub().name} />}>
+      <SectionCaption>What have you noticed?</SectionCaption>
+      <ProblemGrid />
+    </Screen>
   );
 }

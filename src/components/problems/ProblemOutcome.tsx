@@ -1,0 +1,111 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { InstructionStepCard } from '@/components/doses/InstructionStepCard';
+import {
+  AccentCard,
+  AppText,
+  Badge,
+  Button,
+  Footer,
+  ListGroup,
+  ListRow,
+  Notice,
+  ProgressRing,
+  Row,
+  Screen,
+  SectionCaption,
+  StackHeader,
+} from '@/components/ui';
+import { tailorText } from '@/domain/content/tailoring';
+import { formatVolume } from '@/domain/format/units';
+import { findPlanForTest } from '@/domain/plan/findSupersededPlans';
+import type { OutcomeNode, ProblemGuide } from '@/domain/types';
+import { useCurrentTest, useTailoringContext, useTubRecords } from '@/hooks/useActiveTub';
+import { useRemedy } from '@/hooks/useRemedy';
+
+const DRAIN_GUIDE_ID = 'drain-and-refill';
+
+interface ProblemOutcomeProps {
+  problem: ProblemGuide;
+  outcome: OutcomeNode;
+}
+
+export function ProblemOutcome({ problem, outcome }: ProblemOutcomeProps): ReactElement {
+  const navigation = useNavigation();
+  const context = useTailoringContext();
+  const { tub, units } = context;
+  const plan = findPlanForTest(useTubRecords('plans'), useCurrentTest()?.id);
+  const items = useRemedy(outcome.steps);
+  const currentItem = items.find((item) => !item.isDone);
+  const doneCount = items.filter((item) => item.isDone).length;
+  const hasDose = items.some(({ step }) => step.dose);
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={problem.title}
+          subtitle={tub.name}
+          trailing={<ProgressRing doneCount={doneCount} totalCount={items.length} />}
+        />
+      }
+      footer={
+        <Footer>
+          <Button
+            label="Done"
+            variant={currentItem ? 'secondary' : 'primary'}
+            onPress={() => navigation.dispatch(StackActions.popToTop())}
+          />
+        </Footer>
+      }
+    >
+      <AccentCard testID="problem-outcome">
+        <Row justify="space-between" wrap>
+          <AppText variant="overline" color="onAccentSecondary">
+            The likely cause
+          </AppText>
+          {outcome.stayOut && (
+            <Badge variant="onAccent" tone="red" icon="hand-left" label="Stay out for now" />
+          )}
+        </Row>
+        <AppText variant="display26" color="onAccent" role="heading">
+          {tailorText(outcome.title, context)}
+        </AppText>
+        <AppText variant="bodyMedium" color="onAccent">
+          {tailorText(outcome.explanation, context)}
+        </AppText>
+      </AccentCard>
+
+      <SectionCaption>
+        {hasDose ? `What to do · dosed for ${formatVolume(tub.volumeLitres, units)}` : 'What to do'}
+      </SectionCaption>
+      {items.map((item) => (
+        <InstructionStepCard
+          key={item.step.id}
+          {...item}
+          units={units}
+          isCurrent={item === currentItem}
+        />
+      ))}
+
+      <SectionCaption>If that doesn&apos;t fix it</SectionCaption>
+      <ListGroup>
+        {plan?.status === 'open' && (
+          <ListRow
+            icon="flask-outline"
+            title="Finish your action plan"
+            subtitle="Your latest test still has steps to do."
+            onPress={() => navigation.navigate('ActionPlan', { planId: plan.id })}
+          />
+        )}
+        <ListRow
+          icon="repeat"
+          title="When to drain"
+          subtitle={tailorText(outcome.whenToDrain, context)}
+          onPress={() => navigation.navigate('Guide', { guideId: DRAIN_GUIDE_ID })}
+        />
+      </ListGroup>
+      {problem.medicalNote && <Notice icon="medkit-outline" message={problem.medicalNote} />}
+    </Screen>
+  );
+}
