@@ -7,7 +7,7 @@ export function createUpsert<Name extends Entity>(
   return { operation: 'upsert', entity, record } as Edit;
 }
 
-export function createDeletion(entity: Deletion['entity'], id: string, tubId: string): Edit {
+export function createDeletion(entity: Deletion['entity'], id: string, tubId: string): Deletion {
   return { operation: 'delete', entity, id, tubId };
 }
 
