@@ -1,15 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import { Canvas } from './Canvas';
+import { ScaleScene, ScumLineScene, StainingScene } from './scenes/depositScenes';
 import { BreakerScene, FilterScene, ThermometerScene } from './scenes/equipmentScenes';
-import {
-  CloudyScene,
-  FoamingScene,
-  LowSanitizerScene,
-  ScaleScene,
-  ScumLineScene,
-  SmellScene,
-  StainingScene,
-} from './scenes/problemScenes';
 import { ClothScene, SpoonScene, TestStripScene } from './scenes/toolScenes';
 import {
   CoverScene,
@@ -18,6 +10,7 @@ import {
   FullTubScene,
   RefillingTubScene,
 } from './scenes/tubScenes';
+import { CloudyScene, FoamingScene, LowSanitizerScene, SmellScene } from './scenes/waterScenes';
 
 const SCENE_VIEW_BOX = { width: 240, height: 180 };
 

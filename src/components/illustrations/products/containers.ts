@@ -22,6 +22,30 @@ export const CONTAINERS = {
     capRidges: 'M43 19v8M51.5 19v8M60 19v8M68.5 19v8M77 19v8',
     label: { x: 29, y: 56, width: 62, height: 64 },
   },
+  taperedCanister: {
+    body: 'M46 32h28l15 18q2 3 2 7v70a11 11 0 0 1 -11 11H40a11 11 0 0 1 -11 -11V57q0 -4 2 -7Z',
+    cap: 'M46 14h28a4 4 0 0 1 4 4v16H42V18a4 4 0 0 1 4 -4Z',
+    capRidges: 'M49 20v8M56.5 20v8M63.5 20v8M71 20v8',
+    label: { x: 29, y: 64, width: 62, height: 58 },
+  },
+  squareJar: {
+    body: 'M38 44h44v5h8a6 6 0 0 1 6 6v77a6 6 0 0 1 -6 6H30a6 6 0 0 1 -6 -6V55a6 6 0 0 1 6 -6h8Z',
+    cap: 'M38 26h44a4 4 0 0 1 4 4v15H34V30a4 4 0 0 1 4 -4Z',
+    capRidges: 'M42 32v8M51 32v8M60 32v8M69 32v8M78 32v8',
+    label: { x: 24, y: 64, width: 72, height: 60 },
+  },
+  drum: {
+    body: 'M30 38h60q7 12 7 28v46q0 12 -4 21a8 8 0 0 1 -7 5H34a8 8 0 0 1 -7 -5q-4 -9 -4 -21V66q0 -16 7 -28Z',
+    cap: 'M48 19h24a3 3 0 0 1 3 3v5h15a4 4 0 0 1 4 4v9H26V31a4 4 0 0 1 4 -4h15V22a3 3 0 0 1 3 -3Z',
+    capRidges: 'M33 34h54',
+    label: { x: 23, y: 64, width: 74, height: 50 },
+  },
+  flask: {
+    body: 'M41 34h16v8l26 8q8 3 8 11v68a9 9 0 0 1 -9 9H38a9 9 0 0 1 -9 -9V56q0 -10 12 -14Z',
+    cap: 'M41 17h16a4 4 0 0 1 4 4v15H37V21a4 4 0 0 1 4 -4Z',
+    capRidges: 'M43 23v8M49 23v8M55 23v8',
+    label: { x: 29, y: 68, width: 62, height: 56 },
+  },
   pail: {
     attachment: 'M20 56C20 6 100 6 100 56',
     body: 'M18 54h84l-4 16v52l-1 7a10 10 0 0 1 -10 9H33a10 10 0 0 1 -10 -9l-1 -7V70Z',

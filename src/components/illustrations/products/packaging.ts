@@ -18,8 +18,9 @@ export const PACKAGING: Record<Product['kind'], Packaging> = {
     labelColor: PALETTE.violet,
     emblem: LETTERS_PH + ARROW_UP,
   },
+  // Without letters, because this kind also lowers alkalinity.
   ph_down: {
-    container: CONTAINERS.canister,
+    container: CONTAINERS.taperedCanister,
     labelColor: PALETTE.red,
     emblem: 'M0 -14V14M-11 3L0 14L11 3',
   },
@@ -29,7 +30,7 @@ export const PACKAGING: Record<Product['kind'], Packaging> = {
     emblem: `M-23 -9h12M-17 -9V7M-9 7l7 -16l7 16M-6.5 2.5h9${ARROW_UP}`,
   },
   calcium_up: {
-    container: CONTAINERS.jar,
+    container: CONTAINERS.squareJar,
     labelColor: PALETTE.indigo,
     emblem: `M-10 -7a8 8 0 1 0 0 12M5 -3V7M5 2a5 5 0 1 0 0 0.1${ARROW_UP}`,
   },
@@ -39,7 +40,7 @@ export const PACKAGING: Record<Product['kind'], Packaging> = {
     emblem: 'M3 -8a11 11 0 1 0 0 16M12 -12V11',
   },
   bromine: {
-    container: CONTAINERS.pail,
+    container: CONTAINERS.drum,
     labelColor: PALETTE.orange,
     emblem: 'M-14 -11V11h8a6 6 0 0 0 0 -12h-8h7a5 5 0 0 0 0 -10ZM8 -3V11M8 4q1 -7 8 -7',
   },
@@ -59,7 +60,7 @@ export const PACKAGING: Record<Product['kind'], Packaging> = {
     emblem: 'M4 5a9 9 0 1 0 0 0.1M14 -9a5 5 0 1 0 0 0.1M13 11a1.5 1.5 0 1 0 0 0.1',
   },
   scale_stain: {
-    container: CONTAINERS.bottle,
+    container: CONTAINERS.flask,
     labelColor: PALETTE.teal,
     emblem: 'M0 -15l13 5v9q0 11 -13 16q-13 -5 -13 -16v-9ZM-5 0l4 4l7 -8',
   },

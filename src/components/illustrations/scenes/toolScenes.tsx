@@ -38,8 +38,8 @@ export function TestStripScene(): ReactElement {
 export function SpoonScene(): ReactElement {
   return (
     <G>
-      <Ellipse cx={112} cy={148} rx={84} ry={23} fill={usePaint('waterGlow')} />
-      <Ripples cx={66} cy={147} radii={[11, 25]} />
+      <Ellipse cx={100} cy={148} rx={84} ry={23} fill={usePaint('waterGlow')} />
+      <Ripples cx={72} cy={147} radii={[12, 28, 44]} />
       <G transform="rotate(-14 100 62)">
         <Path d="M120 58h90a8 8 0 0 1 0 16h-90Z" fill={PALETTE.slateLight} />
         <Circles circles={[[209, 66, 3]]} fill={PALETTE.shell} />

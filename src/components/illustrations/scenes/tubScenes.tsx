@@ -61,7 +61,7 @@ export function RefillingTubScene(): ReactElement {
           strokeOpacity={0.7}
           strokeWidth={1.6}
         />
-        <Hose path="M152 25C196 4 232 34 229 88C228 118 222 140 234 156" />
+        <Hose path="M152 25C196 4 232 34 229 88C228 118 238 150 222 166Q210 177 186 176" />
         <Rect
           x={140}
           y={20}
@@ -94,19 +94,22 @@ export function EmptyTubScene(): ReactElement {
 
 export function CoverScene(): ReactElement {
   return (
-    <G transform="translate(0 -3)">
+    <G transform="translate(0 -6)">
       <Tub waterDepth={5}>
-        <Ripples cx={120} cy={99} radii={[16, 34]} />
-        <Path d="M22 72A98 56 0 0 1 218 72V86H22Z" fill={PALETTE.slateDark} />
-        <Path d="M22 74A98 58 0 0 1 218 74Z" fill={PALETTE.slateLight} />
+        <Ripples cx={92} cy={95} radii={[14, 30]} />
+        <Path d="M96 33.5L144 103V123L96 55Z" fill={PALETTE.slate} />
+        <Path d="M144 102A99 36 0 0 0 219 68V89A99 36 0 0 1 144 123Z" fill={PALETTE.slateLight} />
+        <Path d="M96 33.5A99 36 0 0 1 219 68A99 36 0 0 1 144 103.5Z" fill={PALETTE.steel} />
         <Stroke
-          d="M32 68A89 51 0 0 1 208 68Z"
-          stroke={PALETTE.steel}
+          d="M108 38A90 30.5 0 0 1 210 68A90 30.5 0 0 1 149 97.5Z"
+          stroke={PALETTE.shellShade}
           strokeWidth={1.3}
           strokeDasharray="4 4"
         />
-        <Rect x={22} y={73} width={196} height={14} rx={4} fill={PALETTE.slate} />
-        <Stroke d="M106 80h28" stroke={PALETTE.water} strokeWidth={4.5} />
+        <Stroke d="M146 113A99 36 0 0 0 218 82" stroke={PALETTE.slateDark} strokeWidth={1.5} />
+        <Stroke d="M186 110v24" stroke={PALETTE.water} strokeWidth={5} />
+        <Vapour x={56} y={58} scale={0.62} opacity={0.45} />
+        <Vapour x={80} y={60} scale={0.85} opacity={0.8} />
       </Tub>
     </G>
   );
