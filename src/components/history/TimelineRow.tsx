@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SectionCaption } from '@/components/ui';
+import type { Catalogue } from '@/domain/content/catalogue';
+import { formatDayAndTime } from '@/domain/format/dates';
+import { getDoseProductName, getPlanDisplayStatus } from '@/domain/history/labels';
+import { listSummaryCells } from '@/domain/history/testSummary';
+import { formatMonth, type TimelineItem } from '@/domain/history/timeline';
+import { findPlanForTest } from '@/domain/plan/findSupersededPlans';
+import type { ActionPlan, DoseRecord, Sanitizer, Units, WaterTest } from '@/domain/types';
+import { SPACING } from '@/theme/metrics';
+import { DoseRow } from './DoseRow';
+import { TestCard } from './TestCard';
+
+interface TimelineRowProps {
+  item: TimelineItem;
+  plans: readonly ActionPlan[];
+  sanitizer: Sanitizer;
+  catalogue: Catalogue;
+  units: Units;
+  now: Date;
+  onPressTest: (test: WaterTest) => void;
+  onPressDose: (dose: DoseRecord) => void;
+}
+
+export function TimelineRow({
+  item,
+  plans,
+  sanitizer,
+  catalogue,
+  units,
+  now,
+  onPressTest,
+  onPressDose,
+}: TimelineRowProps): ReactElement {
+  if (item.type === 'month') {
+    return (
+      <View style={styles.month}>
+        <SectionCaption>{formatMonth(item.time, now)}</SectionCaption>
+      </View>
+    );
+  }
+
+  const timeLabel = formatDayAndTime(item.time, now);
+  if (item.type === 'dose') {
+    return (
+      <DoseRow
+        dose={item.dose}
+        productName={getDoseProductName(item.dose, catalogue)}
+        timeLabel={timeLabel}
+        units={units}
+        onPress={() => onPressDose(item.dose)}
+      />
+    );
+  }
+
+  const plan = findPlanForTest(plans, item.test.id);
+  return (
+    <TestCard
+      test={item.test}
+      timeLabel={timeLabel}
+      cells={listSummaryCells(item.test, sanitizer, catalogue)}
+      planStatus={plan && getPlanDisplayStatus(plan)}
+      onPress={() => onPressTest(item.test)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ month: { paddingBottom: SPACING.sm } });

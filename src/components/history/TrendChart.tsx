@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg from 'react-native-svg';
+import { Column } from '@/components/ui';
+import { downsamplePoints, findNearestPoint, type TrendPoint } from '@/domain/history/trendSeries';
+import type { ParameterRange } from '@/domain/types';
+import { ChartAxes } from './ChartAxes';
+import { buildChartLayout, CHART_HEIGHT } from './chartLayout';
+import { ChartLegend } from './ChartLegend';
+import { ChartCursor, RefillMarks, TrendLine } from './ChartMarks';
+import { ScrubArea } from './ScrubArea';
+import { TrendReadout } from './TrendReadout';
+
+/** About one point for every two pixels of a phone's plot. */
+const MAX_PLOTTED_POINT_COUNT = 150;
+
+interface TrendChartProps {
+  /** Sorted oldest first, and not empty. */
+  points: readonly TrendPoint[];
+  range: ParameterRange;
+  refillTimes: readonly Date[];
+  /** Spoken in place of the drawing. */
+  summary: string;
+  now: Date;
+}
+
+/** The readout shows the latest reading until the owner touches another. */
+export function TrendChart({
+  points,
+  range,
+  refillTimes,
+  summary,
+  now,
+}: TrendChartProps): ReactElement {
+  const [width, setWidth] = useState(0);
+  const [selectedTestId, setSelectedTestId] = useState<string>();
+
+  const plottedPoints = downsamplePoints(points, MAX_PLOTTED_POINT_COUNT);
+  const layout = buildChartLayout(plottedPoints, range, now, width);
+  const [startMs, endMs] = layout.timeDomain;
+  const plottedRefillTimes = refillTimes.filter((time) => time.getTime() >= startMs);
+  const selectedPoint =
+    plottedPoints.find((point) => point.testId === selectedTestId) ??
+    findNearestPoint(plottedPoints, endMs);
+
+  return (
+    <Column gap="xs">
+      <TrendReadout point={selectedPoint} range={range} now={now} />
+      <ScrubArea
+        accessible
+        role="img"
+        aria-label={summary}
+        style={styles.chart}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        onScrub={(x) =>
+          setSelectedTestId(findNearestPoint(plottedPoints, layout.getTimeMs(x)).testId)
+        }
+      >
+        {width > 0 && (
+          <Svg width={width} height={CHART_HEIGHT}>
+            <ChartAxes layout={layout} range={range} />
+            <RefillMarks layout={layout} refillTimes={plottedRefillTimes} />
+            <TrendLine layout={layout} range={range} points={plottedPoints} />
+            <ChartCursor layout={layout} range={range} point={selectedPoint} />
+          </Svg>
+        )}
+      </ScrubArea>
+      <ChartLegend range={range} hasRefills={plottedRefillTimes.length > 0} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT } });

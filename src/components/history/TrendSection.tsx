@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Card, ChoiceGroup, Column, StateView } from '@/components/ui';
+import { TREND_PERIODS, type TrendPeriod } from '@/domain/history/trendPeriods';
+import { describeTrend } from '@/domain/history/trendSummary';
+import { PARAMETER_LABELS, SHORT_PARAMETER_LABELS } from '@/domain/readings/parameters';
+import type { Trend } from '@/hooks/useTrend';
+import { SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
+import { TrendChart } from './TrendChart';
+
+/** The height of a TrendChart at the default text size. */
+const CONTENT_MIN_HEIGHT = 260;
+
+const PERIOD_CHOICES = Object.entries(TREND_PERIODS).map(([value, { label }]) => ({
+  value: value as TrendPeriod,
+  label,
+}));
+
+interface TrendSectionProps {
+  trend: Trend;
+  now: Date;
+}
+
+function TrendContent({ trend, now }: TrendSectionProps): ReactElement {
+  const { secondaryText } = useTheme();
+  const { points, range, period, refillTimes, isLoading } = trend;
+  if (isLoading) return <ActivityIndicator aria-label="Loading the chart" color={secondaryText} />;
+  if (points.length === 0) {
+    return (
+      <StateView
+        icon="analytics-outline"
+        title="Nothing to chart"
+        message={`${PARAMETER_LABELS[range.parameter]} hasn't been tested ${TREND_PERIODS[period].phrase}. Include it in your next test.`}
+      />
+    );
+  }
+  return (
+    <TrendChart
+      // A new test clears the selected point.
+      key={points.at(-1)?.testId}
+      points={points}
+      range={range}
+      refillTimes={refillTimes}
+      summary={describeTrend(points, range, period)}
+      now={now}
+    />
+  );
+}
+
+export function TrendSection({ trend, now }: TrendSectionProps): ReactElement {
+  return (
+    <Column gap="sm" style={styles.section}>
+      <ChoiceGroup
+        label="Reading"
+        variant="chips"
+        choices={trend.parameters.map((value) => ({ value, label: SHORT_PARAMETER_LABELS[value] }))}
+        value={trend.range.parameter}
+        onChange={trend.selectParameter}
+      />
+      <Card>
+        <Column justify="center" style={styles.content}>
+          <TrendContent trend={trend} now={now} />
+        </Column>
+        <ChoiceGroup
+          label="Time range"
+          choices={PERIOD_CHOICES}
+          value={trend.period}
+          onChange={trend.selectPeriod}
+        />
+      </Card>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingBottom: SPACING.sm },
+  content: { minHeight: CONTENT_MIN_HEIGHT },
+});
