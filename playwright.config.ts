@@ -30,4 +30,13 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
   },
+  webServer: usesRunningServers
+    ? undefined
+    : {
+        command: 'node --import tsx e2e/servers/main.ts',
+        cwd: __dirname,
+        url: `${APP_URL}/app.html`,
+        timeout: 600_000,
+        gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
+      },
 });

@@ -3,18 +3,13 @@ import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer, type SMTPServerDataStream, type SMTPServerSession } from 'smtp-server';
-import { LOOPBACK_HOST } from '../start/addresses';
+import { LOOPBACK_HOST, type Ports } from '../start/addresses';
 
 export interface Mail {
   to: string[];
   subject: string;
   text: string;
   receivedAt: string;
-}
-
-export interface InboxPorts {
-  smtp: number;
-  inbox: number;
 }
 
 async function parseMail(stream: SMTPServerDataStream, session: SMTPServerSession): Promise<Mail> {
@@ -24,7 +19,7 @@ async function parseMail(stream: SMTPServerDataStream, session: SMTPServerSessio
 }
 
 /** Keeps received mail in memory and serves it, newest first, as a page and at `GET /mails`. */
-export async function startInbox(ports: InboxPorts): Promise<void> {
+export async function startInbox(ports: Pick<Ports, 'smtp' | 'inbox'>): Promise<void> {
   const mails: Mail[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],

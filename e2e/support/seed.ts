@@ -1,6 +1,5 @@
-import { startOfWeek, subDays, subHours } from 'date-fns';
+import { subDays, subHours } from 'date-fns';
 import { randomUUID } from 'node:crypto';
-import { deriveId } from '@/domain/deriveId';
 import { formatCalendarDate } from '@/domain/format/dates';
 import type {
   ActionPlan,
@@ -11,6 +10,13 @@ import type {
   Tub,
   WaterTest,
 } from '@/domain/types';
+import { getCompletionId } from '@/domain/weekly/completions';
+import { getWeekStart } from '@/domain/weekly/weeks';
+import { buildPlanRecords, type PlanRecords } from '../../dev/demo/planRecords';
+import { generateHistory, type HistoryProfile } from '../../dev/demo/generateHistory';
+import { CHLORINE_PROFILE } from '../../dev/demo/profiles';
+import type { RecordSet } from '../../dev/seed/recordSet';
+import { seedContent } from '../../dev/testing/seedContent';
 import { buildDose, buildTest, buildTub } from '../../dev/testing/fixtures';
 import type { TestAccount } from './account';
 
@@ -116,15 +122,11 @@ export async function seedCompletion(
   overrides: Partial<TaskCompletion> = {},
 ): Promise<TaskCompletion> {
   const now = getCurrentTimestamp();
-  const {
-    completedAt = now,
-    weekStart = formatCalendarDate(startOfWeek(completedAt, { weekStartsOn: 1 })),
-  } = overrides;
+  const { completedAt = now, weekStart = getWeekStart(new Date(completedAt)) } = overrides;
+  const key = { tubId: tub.id, taskId, weekStart };
   const completion: TaskCompletion = {
-    id: deriveId(tub.id, taskId, weekStart),
-    tubId: tub.id,
-    taskId,
-    weekStart,
+    ...key,
+    id: getCompletionId(key),
     completedAt,
     updatedAt: now,
     ...overrides,
@@ -142,4 +144,27 @@ export async function seedSettings(
   await account.pushRecords({
     settings: settings.map((stored) => ({ ...stored, updatedAt, ...changes })),
   });
+}
+
+/** Seeds a test together with the open plan that the app builds for it. */
+export async function seedTestWithPlan(
+  account: TestAccount,
+  tub: Tub,
+  overrides: Partial<WaterTest>,
+): Promise<PlanRecords & { test: WaterTest }> {
+  const test = await seedTest(account, tub, overrides);
+  const planRecords = buildPlanRecords(tub, test, seedContent);
+  await account.pushRecords({ plans: [planRecords.plan], steps: planRecords.steps });
+  return { ...planRecords, test };
+}
+
+/** Seeds a tub with a generated history. Defaults to the chlorine tub of the demo account. */
+export async function seedHistory(
+  account: TestAccount,
+  overrides: Partial<HistoryProfile> & { seed?: number } = {},
+): Promise<RecordSet> {
+  const options = { ...CHLORINE_PROFILE, seed: 1, now: new Date(), content: seedContent };
+  const records = generateHistory({ ...options, ...overrides });
+  await account.pushRecords(records);
+  return records;
 }

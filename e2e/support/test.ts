@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright requires a destructuring pattern in a fixture. */
 import {
   test as baseTest,
   expect,
@@ -40,7 +41,6 @@ async function prepareContext(context: BrowserContext, browserErrors: string[]):
 }
 
 export const test = baseTest.extend<Fixtures>({
-  // Playwright reads the dependencies of a fixture from its destructuring pattern.
   account: async ({}, provide) => provide(await createAccount()),
 
   browserErrors: async ({}, provide) => {

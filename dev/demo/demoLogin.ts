@@ -1,0 +1,1 @@
+export const DEMO_LOGIN = { email: 'demo@evenwater.example', password: 'demo-hot-tub' };
