@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Page, TabHeader } from '@/components/ui';
+import { AccountSection } from '@/components/settings/AccountSection';
+import { Screen, StackHeader } from '@/components/ui';
 
 export function AccountSettingsScreen(): ReactElement {
   return (
-    <Page>
-      <TabHeader title="AccountSettings" />
-    </Page>
+    <Screen header={<StackHeader title="Settings" />}>
+      <AccountSection />
+    </Screen>
   );
 }

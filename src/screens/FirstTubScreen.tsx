@@ -1,10 +1,44 @@
 import type { ReactElement } from 'react';
-import { Page, TabHeader } from '@/components/ui';
+import { SaveTubFooter } from '@/components/tubs/SaveTubFooter';
+import { TubFormFields } from '@/components/tubs/TubFormFields';
+import { useTubForm } from '@/components/tubs/useTubForm';
+import { IconButton, Screen, TabHeader } from '@/components/ui';
+import { buildTubFields, createEmptyTubDraft, type TubFormValues } from '@/domain/tubs/tubForm';
+import { useAccount, useUnits } from '@/hooks/useAccount';
+import { useNow } from '@/hooks/useRuntime';
+import type { ScreenProps } from '@/navigation/routes';
+import { awaitSave } from '@/services/feedback/toast';
+import { createFirstTub } from '@/stores/actions/tubActions';
 
-export function FirstTubScreen(): ReactElement {
+const SUGGESTED_NAME = 'My hot tub';
+
+/** The navigator replaces this screen with the tabs as soon as the account has a tub. */
+export function FirstTubScreen({ navigation }: ScreenProps<'FirstTub'>): ReactElement {
+  const account = useAccount();
+  const form = useTubForm({ ...createEmptyTubDraft(useUnits(), useNow()), name: SUGGESTED_NAME });
+
+  async function saveTub(values: TubFormValues): Promise<void> {
+    await awaitSave(createFirstTub(account, buildTubFields(values), values.volume.units));
+  }
+
   return (
-    <Page>
-      <TabHeader title="FirstTub" />
-    </Page>
+    <Screen
+      header={
+        <TabHeader
+          title="Set up your tub"
+          subtitle="Every dose is worked out from this"
+          trailing={
+            <IconButton
+              icon="person-outline"
+              label="Account"
+              onPress={() => navigation.navigate('AccountSettings')}
+            />
+          }
+        />
+      }
+      footer={<SaveTubFooter form={form} onSave={saveTub} />}
+    >
+      <TubFormFields control={form.control} />
+    </Screen>
   );
 }

@@ -1,10 +1,79 @@
 import type { ReactElement } from 'react';
-import { Page, TabHeader } from '@/components/ui';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Illustration, Logo } from '@/components/illustrations';
+import { AppText, Button, Column, Footer, Notice, Row, Screen } from '@/components/ui';
+import { useSession } from '@/hooks/useRuntime';
+import type { ScreenProps } from '@/navigation/routes';
+import { PAGE_MARGIN, SPACING } from '@/theme/metrics';
 
-export function WelcomeScreen(): ReactElement {
+/** The height that the logo, the text and the buttons need beside the illustration. */
+const RESERVED_HEIGHT = 420;
+const MAX_ILLUSTRATION_HEIGHT = 260;
+const MIN_ILLUSTRATION_HEIGHT = 120;
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const expiredUser = useSession((session) => session.expiredUser);
+  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  const illustrationHeight = Math.max(
+    MIN_ILLUSTRATION_HEIGHT,
+    Math.min(availableHeight, MAX_ILLUSTRATION_HEIGHT),
+  );
+
+  const signUpButton = (
+    <Button
+      label="Create account"
+      variant={expiredUser ? 'secondary' : 'primary'}
+      onPress={() => navigation.navigate('SignUp')}
+    />
+  );
+
   return (
-    <Page>
-      <TabHeader title="Welcome" />
-    </Page>
+    <Screen
+      header={
+        <Row style={styles.brand}>
+          <Logo size={26} />
+          <AppText variant="display22">Evenwater</AppText>
+        </Row>
+      }
+      footer={
+        <Footer>
+          {!expiredUser && signUpButton}
+          <Button
+            label="Sign in"
+            variant={expiredUser ? 'primary' : 'secondary'}
+            onPress={() => navigation.navigate('SignIn', { email: expiredUser?.email })}
+          />
+          {expiredUser && signUpButton}
+        </Footer>
+      }
+    >
+      {expiredUser && (
+        <Notice
+          tone="accent"
+          icon="shield-checkmark"
+          title="Your records are safe"
+          message={`You've been signed out. Sign in as ${expiredUser.email} to carry on, and anything still waiting on this phone will sync.`}
+        />
+      )}
+      <Column gap="lg" justify="center" style={styles.hero}>
+        <Column align="center">
+          <Illustration name="tub-full" height={illustrationHeight} />
+        </Column>
+        <Column gap="md" style={styles.text}>
+          <AppText variant="display38" role="heading">
+            {'Clear water,\nno guesswork.'}
+          </AppText>
+          <AppText variant="lead" color="secondary">
+            Test your hot tub and get the exact amounts to add, in the right order.
+          </AppText>
+        </Column>
+      </Column>
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  brand: { paddingHorizontal: PAGE_MARGIN + SPACING.sm, paddingVertical: SPACING.lg },
+  hero: { flexGrow: 1 },
+  text: { paddingHorizontal: SPACING.sm },
+});

@@ -2,10 +2,9 @@ import type { Settings } from '@/domain/types';
 import { createUpsert } from '@/services/sync/edits';
 import type { Account } from '@/stores/account';
 
-export function updateSettings(
-  account: Account,
-  changes: Partial<Omit<Settings, 'id' | 'updatedAt'>>,
-): Promise<void> {
+export type SettingsChanges = Partial<Omit<Settings, 'id' | 'updatedAt'>>;
+
+export function updateSettings(account: Account, changes: SettingsChanges): Promise<void> {
   return account.commit(({ settings }) =>
     settings ? [createUpsert('settings', { ...settings, ...changes })] : [],
   );

@@ -1,8 +1,9 @@
-import type { Tub } from '@/domain/types';
+import type { Tub, Units } from '@/domain/types';
 import { createDeletion, createUpsert } from '@/services/sync/edits';
 import type { Edit, Snapshot } from '@/services/sync/types';
 import type { Account } from '@/stores/account';
 import { selectTub } from '@/stores/selectors';
+import { updateSettings } from './settingsActions';
 
 export type TubFields = Omit<Tub, 'id' | 'createdAt' | 'updatedAt'>;
 
@@ -17,6 +18,18 @@ export async function createTub(account: Account, fields: TubFields): Promise<vo
     createUpsert('tubs', { ...fields, id, createdAt: account.getNow().toISOString() }),
   ]);
   await setActiveTub(account, id);
+}
+
+/** The unit in which the owner gave the first volume becomes the unit of the account. */
+export async function createFirstTub(
+  account: Account,
+  fields: TubFields,
+  units: Units,
+): Promise<void> {
+  if (account.recordStore.getState().settings?.units !== units) {
+    await updateSettings(account, { units });
+  }
+  await createTub(account, fields);
 }
 
 /** A new `fillDate` without its own `refilledAt` clears the time of the previous refill. */
@@ -43,6 +56,15 @@ export function updateTub(
   changes: Partial<TubFields>,
 ): Promise<void> {
   return account.commit((snapshot) => buildTubEdits(snapshot, tubId, changes));
+}
+
+export async function updateAndActivateTub(
+  account: Account,
+  tubId: string,
+  changes: Partial<TubFields>,
+): Promise<void> {
+  await updateTub(account, tubId, changes);
+  await setActiveTub(account, tubId);
 }
 
 export function deleteTub(account: Account, tubId: string): Promise<void> {

@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, Button, Column, Footer, Notice, Screen, StackHeader } from '@/components/ui';
+import { SPACING } from '@/theme/metrics';
+import type { AuthSubmission } from './useAuthSubmit';
+
+interface AuthPageProps {
+  title: string;
+  headline: string;
+  introduction: string;
+  submitLabel: string;
+  submission: AuthSubmission;
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+/** The failure notice sits in the footer, where it is visible at any scroll position. */
+export function AuthPage({
+  title,
+  headline,
+  introduction,
+  submitLabel,
+  submission: { submitForm, isPending, failure },
+  onBack,
+  children,
+}: AuthPageProps): ReactElement {
+  return (
+    <Screen
+      header={<StackHeader title={title} onBack={onBack} />}
+      footer={
+        <Footer>
+          {failure && <Notice tone="red" title={failure.title} message={failure.message} />}
+          <Button
+            label={failure?.canRetry ? 'Try again' : submitLabel}
+            isLoading={isPending}
+            onPress={submitForm}
+          />
+        </Footer>
+      }
+    >
+      <Column gap="sm" style={styles.introduction}>
+        <AppText variant="display38">{headline}</AppText>
+        <AppText color="secondary">{introduction}</AppText>
+      </Column>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { Keyboard, StyleSheet } from 'react-native';
+import {
+  AppText,
+  Button,
+  Card,
+  ChoiceGroup,
+  Column,
+  FieldError,
+  NumericField,
+  Row,
+  SectionCaption,
+  type Choice,
+} from '@/components/ui';
+import { VOLUME_UNIT_LABELS } from '@/domain/format/units';
+import { changeVolumeUnits, createVolumeInput, parseVolumeInput } from '@/domain/tubs/volumeInput';
+import type { Units } from '@/domain/types';
+import { SPACING } from '@/theme/metrics';
+import type { TubFormControl } from './useTubForm';
+import { VolumeEstimatorSheet } from './VolumeEstimatorSheet';
+
+const UNIT_CHOICES: Choice<Units>[] = [
+  { value: 'metric', label: VOLUME_UNIT_LABELS.metric, accessibilityLabel: 'Litres' },
+  { value: 'imperial', label: VOLUME_UNIT_LABELS.imperial, accessibilityLabel: 'US gallons' },
+];
+
+export function VolumeField({ control }: { control: TubFormControl }): ReactElement {
+  const [isEstimatorVisible, setIsEstimatorVisible] = useState(false);
+  const {
+    field: { value: volume, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name: 'volume' });
+
+  function openEstimator(): void {
+    Keyboard.dismiss();
+    setIsEstimatorVisible(true);
+  }
+
+  function applyEstimate(litres: number): void {
+    onChange(createVolumeInput(litres, volume.units));
+    setIsEstimatorVisible(false);
+  }
+
+  return (
+    <>
+      <SectionCaption>Water volume</SectionCaption>
+      <Card style={styles.card}>
+        <Column gap="xs">
+          <NumericField
+            label="Water volume"
+            size="large"
+            value={volume.text}
+            tone={error ? 'red' : undefined}
+            onChangeText={(text) => onChange(parseVolumeInput(text, volume.units))}
+            onBlur={onBlur}
+            trailing={
+              <ChoiceGroup
+                label="Volume unit"
+                variant="inline"
+                choices={UNIT_CHOICES}
+                value={volume.units}
+                onChange={(units) => onChange(changeVolumeUnits(volume, units))}
+              />
+            }
+          />
+          <FieldError message={error?.message} />
+          <Row justify="space-between">
+            <Column fill>
+              <AppText variant="small" color="secondary">
+                It&apos;s in the manual or on the label
+              </AppText>
+            </Column>
+            <Button
+              label="Help me estimate"
+              variant="link"
+              onPress={openEstimator}
+              style={styles.link}
+            />
+          </Row>
+        </Column>
+      </Card>
+      {/* Keyed by units, so that centimetres are never read as inches. */}
+      <VolumeEstimatorSheet
+        key={volume.units}
+        units={volume.units}
+        isVisible={isEstimatorVisible}
+        onClose={() => setIsEstimatorVisible(false)}
+        onApply={applyEstimate}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACING.xs },
+  link: { maxWidth: '60%' },
+});
