@@ -1,6 +1,9 @@
 import type { CreateAxiosDefaults } from 'axios';
 import type { ComponentType } from 'react';
+import type { LocalNotification, NotificationTarget } from '@/domain/notifications/types';
 import type { Units } from '@/domain/types';
+
+export type { LocalNotification, NotificationTarget };
 
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
@@ -22,21 +25,6 @@ export interface Connectivity {
 }
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
-
-export interface NotificationTarget {
-  screen: 'Weekly' | 'Home';
-  tubId?: string;
-}
-
-export interface LocalNotification {
-  /** Scheduling an id again replaces the earlier notification. */
-  id: string;
-  title: string;
-  body: string;
-  target: NotificationTarget;
-  /** `day` 0 is Sunday and `time` is HH:mm. */
-  trigger: { type: 'weekly'; day: number; time: string } | { type: 'date'; date: Date };
-}
 
 export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
