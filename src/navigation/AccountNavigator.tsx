@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useAccount, useSnapshot } from '@/hooks/useAccount';
 import { ActiveTubContext } from '@/hooks/useActiveTub';
 import { useClockUpdates } from '@/hooks/useClockUpdates';
+import { useNotificationSchedule } from '@/hooks/useNotificationSchedule';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import { AccountSettingsScreen } from '@/screens/AccountSettingsScreen';
 import { ActionPlanScreen } from '@/screens/ActionPlanScreen';
@@ -31,6 +32,7 @@ export function AccountNavigator(): ReactElement {
   const activeTub = useSnapshot((snapshot) => selectTub(snapshot, activeTubId) ?? snapshot.tubs[0]);
 
   useClockUpdates();
+  useNotificationSchedule();
   useOnForeground(account.refresh);
 
   // Until the first pull ends, an empty list of tubs does not mean that the user has none.

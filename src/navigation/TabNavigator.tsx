@@ -12,6 +12,7 @@ import { WeeklyPlanScreen } from '@/screens/WeeklyPlanScreen';
 import { renderWithContent } from './ContentGate';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
+import { useNotificationTaps } from './useNotificationTaps';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -22,6 +23,7 @@ const FADE_OPTIONS: BottomTabNavigationOptions = {
 
 export function TabNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
+  useNotificationTaps();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

@@ -17,7 +17,7 @@ export type StackParamList = {
   ResetPassword: { email?: string } | undefined;
   FirstTub: undefined;
   AccountSettings: undefined;
-  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Tabs: (NavigatorScreenParams<TabParamList> & { requestedTubId?: string }) | undefined;
   TubSetup: { tubId?: string } | undefined;
   NewTest: { testId?: string } | undefined;
   ActionPlan: { planId: string };

@@ -1,4 +1,8 @@
 import type { StoreApi } from 'zustand';
+import {
+  createNotificationScheduler,
+  type NotificationScheduler,
+} from '@/services/notifications/createNotificationScheduler';
 import type { PlatformServices } from '@/services/platform/types';
 import { createClockStore, type ClockState } from './clockStore';
 import {
@@ -11,6 +15,7 @@ import { createSessionStore, type SessionState } from './sessionStore';
 export interface Runtime {
   services: PlatformServices;
   clockStore: StoreApi<ClockState>;
+  notificationScheduler: NotificationScheduler;
   notificationPermissionStore: StoreApi<NotificationPermissionState>;
   sessionStore: StoreApi<SessionState>;
 }
@@ -20,10 +25,12 @@ export function createRuntime(
   onRejected: (rejectedCount: number) => void,
 ): Runtime {
   const getNow = (): Date => new Date();
+  const notificationScheduler = createNotificationScheduler(services.notifications);
   return {
     services,
     clockStore: createClockStore(getNow),
+    notificationScheduler,
     notificationPermissionStore: createNotificationPermissionStore(services.notifications),
-    sessionStore: createSessionStore({ services, getNow, onRejected }),
+    sessionStore: createSessionStore({ services, notificationScheduler, getNow, onRejected }),
   };
 }

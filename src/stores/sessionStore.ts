@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { User } from '@/domain/types';
 import { createAuthApi, type AuthApi, type Session } from '@/services/api/authApi';
 import { createHttpClient } from '@/services/api/httpClient';
+import type { NotificationScheduler } from '@/services/notifications/createNotificationScheduler';
 import type { PlatformServices } from '@/services/platform/types';
 import { listKeys, readJson, writeJson } from '@/services/storage/jsonStorage';
 import { getUserKeys, SIGNED_IN_USER_KEY } from '@/services/storage/storageKeys';
@@ -23,10 +24,12 @@ export interface SessionState {
 
 interface SessionStoreOptions extends Pick<AccountOptions, 'getNow' | 'onRejected'> {
   services: PlatformServices;
+  notificationScheduler: NotificationScheduler;
 }
 
 export function createSessionStore({
   services,
+  notificationScheduler,
   getNow,
   onRejected,
 }: SessionStoreOptions): StoreApi<SessionState> {
@@ -57,7 +60,7 @@ export function createSessionStore({
       const userKeys = await listKeys(storage, getUserKeys(account.user.id).prefix);
       await storage.removeMany([...userKeys, SIGNED_IN_USER_KEY]);
       setState({ account: undefined, expiredUser: undefined });
-      await services.notifications.cancelAll();
+      await notificationScheduler.cancelAll();
     }
 
     return {
