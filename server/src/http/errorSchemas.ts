@@ -7,3 +7,5 @@ export const errorDetailSchema = z
 export const errorResponseSchema = z
   .object({ error: errorDetailSchema })
   .meta({ id: 'ErrorResponse' });
+
+export type ErrorDetail = z.infer<typeof errorDetailSchema>;

@@ -10,8 +10,8 @@ export const userSchema = z
 export const settingsSchema = z
   .object({
     id: idSchema.meta({ description: 'Equals the id of the user.' }),
-    displayName: createTextSchema(1, 60).optional(),
-    region: createTextSchema(1, 60).optional(),
+    displayName: createTextSchema(60).optional(),
+    region: createTextSchema(60).optional(),
     units: unitsSchema,
     remindersOn: z.boolean(),
     reminderDay: z.int().min(0).max(6).meta({ description: '0 is Sunday.' }),

@@ -1,8 +1,20 @@
 import { z } from 'zod';
 import { unitsSchema, userSchema } from '../account/schemas';
 
-const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
-const passwordSchema = z.string().min(8).max(128);
+const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email({ pattern: z.regexes.html5Email }).regex(/@.+\./, 'Expected a dot in the domain'))
+  .meta({ format: 'email' });
+
+// The minimum counts UTF-16 code units, as the app does. Zod's min() counts code points.
+const passwordSchema = z
+  .string()
+  .max(128)
+  .refine((password) => password.length >= 8, 'Expected at least 8 characters')
+  .meta({ minLength: 8 });
 
 export const registerRequestSchema = z
   .object({ email: emailSchema, password: passwordSchema, units: unitsSchema.optional() })
@@ -21,3 +33,8 @@ export const resetConfirmRequestSchema = z
 export const sessionSchema = z
   .object({ token: z.string(), user: userSchema })
   .meta({ id: 'Session' });
+
+export type RegisterRequest = z.infer<typeof registerRequestSchema>;
+export type LoginRequest = z.infer<typeof loginRequestSchema>;
+export type ResetConfirmRequest = z.infer<typeof resetConfirmRequestSchema>;
+export type Session = z.infer<typeof sessionSchema>;

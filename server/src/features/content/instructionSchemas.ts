@@ -24,11 +24,9 @@ export const instructionStepSchema = z
     guideId: contentIdSchema.optional(),
     problemId: contentIdSchema.optional(),
     opensNewTest: z.boolean().optional(),
-    taskId: contentIdSchema
-      .optional()
-      .meta({
-        description: 'A care task that is completed when the guide ends with this step done.',
-      }),
+    taskId: contentIdSchema.optional().meta({
+      description: 'A care task that is completed when the guide ends with this step done.',
+    }),
     startsNewWater: z
       .boolean()
       .optional()

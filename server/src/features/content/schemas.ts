@@ -13,3 +13,5 @@ export const contentSchema = z
     problemGuides: z.array(problemGuideSchema),
   })
   .meta({ id: 'Content' });
+
+export type Content = z.infer<typeof contentSchema>;

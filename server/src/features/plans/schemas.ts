@@ -9,6 +9,9 @@ import {
   waitMinutesSchema,
 } from '../../http/fieldSchemas';
 
+/** With its plan, a request holds as many writes as a full sync batch. */
+const MAX_STEP_COUNT = 199;
+
 export const actionPlanSchema = z
   .object({
     id: idSchema,
@@ -28,8 +31,8 @@ export const planStepSchema = z
     planId: idSchema,
     order: z.int().min(1).max(1000),
     kind: z.enum(['dose', 'action', 'note', 'retest']),
-    title: createTextSchema(1, 200),
-    instruction: createTextSchema(1, 2000),
+    title: createTextSchema(200),
+    instruction: createTextSchema(2000),
     productId: contentIdSchema.optional(),
     amount: z.number().positive().max(100_000).optional(),
     unit: doseUnitSchema.optional(),
@@ -43,3 +46,11 @@ export const planStepSchema = z
     updatedAt: timestampSchema,
   })
   .meta({ id: 'PlanStep' });
+
+export const planWithStepsSchema = z
+  .object({ ...actionPlanSchema.shape, steps: z.array(planStepSchema).max(MAX_STEP_COUNT) })
+  .refine((plan) => plan.steps.every((step) => step.planId === plan.id), {
+    path: ['steps'],
+    error: 'Expected the planId of every step to equal id',
+  })
+  .meta({ id: 'PlanWithSteps' });

@@ -53,20 +53,22 @@ const deletionSchema = z.object({
 const mutationShape = { mutationId: idSchema };
 
 export const mutationSchema = z
-  .union([
-    settingsUpsertSchema.extend(mutationShape),
-    tubUpsertSchema.extend({
-      ...mutationShape,
-      changedFields: z
-        .array(tubFieldSchema)
-        .optional()
-        .meta({ description: 'The fields that this edit changed. Absent means all.' }),
-    }),
-    testUpsertSchema.extend(mutationShape),
-    planUpsertSchema.extend(mutationShape),
-    stepUpsertSchema.extend(mutationShape),
-    completionUpsertSchema.extend(mutationShape),
-    doseUpsertSchema.extend(mutationShape),
+  .discriminatedUnion('operation', [
+    z.discriminatedUnion('entity', [
+      settingsUpsertSchema.extend(mutationShape),
+      tubUpsertSchema.extend({
+        ...mutationShape,
+        changedFields: z
+          .array(tubFieldSchema)
+          .optional()
+          .meta({ description: 'The fields that this edit changed. Absent means all.' }),
+      }),
+      testUpsertSchema.extend(mutationShape),
+      planUpsertSchema.extend(mutationShape),
+      stepUpsertSchema.extend(mutationShape),
+      completionUpsertSchema.extend(mutationShape),
+      doseUpsertSchema.extend(mutationShape),
+    ]),
     deletionSchema.extend(mutationShape),
   ])
   .meta({ id: 'Mutation' });
@@ -86,7 +88,7 @@ export const changeSchema = z
 
 export const mutationResultSchema = z
   .object({
-    mutationId: idSchema,
+    mutationId: z.string(),
     status: z.int().meta({
       description:
         '200: applied, replayed or older than the stored record. 410: the record or its parent is deleted. Any other 4xx: rejected.',
@@ -103,6 +105,14 @@ export const syncRequestSchema = z
   })
   .meta({ id: 'SyncRequest' });
 
+/** Leaves each mutation unvalidated, so that an invalid one fails alone. */
+export const syncEnvelopeSchema = syncRequestSchema.extend({
+  mutations: z
+    .array(z.unknown())
+    .max(MAX_MUTATION_COUNT)
+    .pipe(z.array(z.looseObject({ mutationId: z.string() }))),
+});
+
 export const syncResponseSchema = z
   .object({
     results: z.array(mutationResultSchema),
@@ -112,3 +122,9 @@ export const syncResponseSchema = z
     serverTime: timestampSchema,
   })
   .meta({ id: 'SyncResponse' });
+
+export type Mutation = z.infer<typeof mutationSchema>;
+export type UpsertMutation = Extract<Mutation, { operation: 'upsert' }>;
+export type MutationResult = z.infer<typeof mutationResultSchema>;
+export type SyncResponse = z.infer<typeof syncResponseSchema>;
+export type Entity = Mutation['entity'];

@@ -10,7 +10,7 @@ import {
 export const tubSchema = z
   .object({
     id: idSchema,
-    name: createTextSchema(1, 40),
+    name: createTextSchema(40),
     volumeLitres: z.number().min(200).max(5000),
     sanitizer: sanitizerSchema,
     seats: z.int().min(1).max(12).optional(),
@@ -20,7 +20,7 @@ export const tubSchema = z
       .optional()
       .meta({ description: 'Time of the refill on fillDate, when it is known.' }),
     lastFilterCleanDate: dateSchema.optional(),
-    region: createTextSchema(1, 60).optional(),
+    region: createTextSchema(60).optional(),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
   })
@@ -30,3 +30,6 @@ export const tubFieldSchema = tubSchema
   .omit({ id: true, createdAt: true, updatedAt: true })
   .keyof()
   .meta({ id: 'TubField' });
+
+export type Tub = z.infer<typeof tubSchema>;
+export type TubField = z.infer<typeof tubFieldSchema>;

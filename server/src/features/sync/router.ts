@@ -1,0 +1,61 @@
+import { Router } from 'express';
+import type pg from 'pg';
+import { HttpError } from '../../http/HttpError';
+import { createValidationError, parseInput } from '../../http/parseInput';
+import { sendJsonWithRawField } from '../../http/sendJsonWithRawField';
+import { pullChanges, type Pull } from './pullChanges';
+import {
+  mutationSchema,
+  syncEnvelopeSchema,
+  type MutationResult,
+  type SyncResponse,
+} from './schemas';
+import { writeMutations } from './writeMutations';
+
+async function pushMutations(
+  pool: pg.Pool,
+  userId: string,
+  inputs: readonly { mutationId: string }[],
+): Promise<MutationResult[]> {
+  const entries = inputs.map((input) => ({
+    mutationId: input.mutationId,
+    parsed: mutationSchema.safeParse(input),
+  }));
+  const mutations = entries.flatMap(({ parsed }) => parsed.data ?? []);
+  const rejections = await writeMutations(pool, { userId, mutations });
+
+  return entries.map(({ mutationId, parsed }) => {
+    const error = parsed.success
+      ? rejections.get(parsed.data)
+      : createValidationError(parsed.error);
+    return { mutationId, status: error?.status ?? 200, error: error?.toJSON() };
+  });
+}
+
+export function createSyncRouter(pool: pg.Pool): Router {
+  return Router().post('/', async (request, response) => {
+    const { userId, revision } = response.locals.session;
+    const body = parseInput(syncEnvelopeSchema, request.body);
+    if (body.userId !== userId) {
+      throw new HttpError('user_mismatch', 'userId: Differs from the user of the session', {
+        field: 'userId',
+      });
+    }
+
+    const results = await pushMutations(pool, userId, body.mutations);
+
+    // A cursor is ahead of the server after a restore from backup. Starting over skips no row.
+    const cursor = body.cursor > revision ? 0 : body.cursor;
+    const isUpToDate = cursor === revision && results.length === 0;
+    const { changesJson, ...page }: Pull = isUpToDate
+      ? { changesJson: '[]', cursor, hasMore: false }
+      : await pullChanges(pool, userId, cursor);
+
+    const fields: Omit<SyncResponse, 'changes'> = {
+      results,
+      ...page,
+      serverTime: new Date().toISOString(),
+    };
+    sendJsonWithRawField(response, fields, 'changes', changesJson);
+  });
+}
