@@ -2,14 +2,11 @@ import { getProduct } from '@/domain/content/catalogue';
 import { calculateEffect, getMaxChangePerDose } from '@/domain/doses/doseAmount';
 import { countDoses, splitDose, type SplitDose } from '@/domain/doses/splitDose';
 import type { AssessedReading } from '@/domain/readings/assessReading';
-import { roundToTenth } from '@/domain/readings/parameters';
+import { isSanitizerParameter, roundToTenth } from '@/domain/readings/parameters';
 import type { Parameter, ParameterRange } from '@/domain/types';
 import type { PlanContext, StepDraft } from './types';
 
 export const MIN_WAIT_MINUTES = 30;
-
-/** Rounding to 5 g moves these by a visible amount, so their steps show the rounded dose's effect. */
-const SANITIZER_PARAMETERS: readonly Parameter[] = ['freeChlorine', 'bromine'];
 
 export function getIdealMiddle(range: ParameterRange): number {
   return (range.idealLow + range.idealHigh) / 2;
@@ -19,13 +16,12 @@ export function getIdealMiddle(range: ParameterRange): number {
 export function createDoseSteps(
   dose: SplitDose,
   { parameter, value }: Pick<AssessedReading, 'parameter' | 'value'>,
-  { tub }: PlanContext,
+  { tub }: Pick<PlanContext, 'tub'>,
 ): StepDraft[] {
   const { product, amount, doseCount, changePerDose } = dose;
   const effect = calculateEffect(product, tub, amount);
-  const stepChange = SANITIZER_PARAMETERS.includes(parameter)
-    ? effect
-    : Math.sign(effect) * changePerDose;
+  // Rounding to 5 g moves a sanitizer visibly, so its steps show the rounded amount's effect.
+  const stepChange = isSanitizerParameter(parameter) ? effect : Math.sign(effect) * changePerDose;
   return Array.from({ length: doseCount }, (_, index) => ({
     kind: 'dose',
     title: product.name,

@@ -52,7 +52,10 @@ export function parseAcceptedReading(
   return value !== undefined && value >= min && value <= max ? value : undefined;
 }
 
-function createReadingSchema(catalogue: Catalogue, field: ReadingField): StringSchema<string> {
+export function createReadingSchema(
+  catalogue: Catalogue,
+  field: ReadingField,
+): StringSchema<string> {
   const range = getFieldRange(catalogue, field);
   const label = READING_FIELD_LABELS[field];
   const limits =
