@@ -11,7 +11,7 @@ export const MIN_PH_FOR_ACID = 7.5;
 
 const MAX_ALKALINITY_DROP_PPM = 20;
 const AERATION_MINUTES = 120;
-const TAP_WATER_HARDNESS_PPM = 100;
+export const TAP_WATER_HARDNESS_PPM = 100;
 const MAX_REPLACED_TENTHS = 5;
 const SEVERAL_ROUNDS_TEXT =
   'Lowering alkalinity takes several rounds of this, with a test after each.';
@@ -69,7 +69,11 @@ export function buildHighAlkalinitySteps(
 }
 
 export function buildHighCalciumStep({ value, range }: AssessedReading): StepDraft {
-  const fraction = calculateReplacedFraction(value, range.idealHigh);
+  return buildReplaceWaterStep(value, range.idealHigh);
+}
+
+export function buildReplaceWaterStep(value: number, targetValue: number): StepDraft {
+  const fraction = calculateReplacedFraction(value, targetValue);
   const share = fraction === 0.5 ? 'half' : `${Math.round(fraction * 100)}% of`;
   return {
     ...createActionStep(
@@ -83,8 +87,8 @@ export function buildHighCalciumStep({ value, range }: AssessedReading): StepDra
 }
 
 export function buildHighSanitizerStep(
-  { parameter }: AssessedReading,
-  { sanitizer }: PlanContext,
+  { parameter }: Pick<AssessedReading, 'parameter'>,
+  { sanitizer }: Pick<PlanContext, 'sanitizer'>,
 ): StepDraft {
   return createActionStep(
     parameter,
