@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { DoseFigure } from '@/components/doses/DoseFigure';
+import { DoseOfferCard } from '@/components/doses/DoseOfferCard';
 import { DoseWarnings } from '@/components/doses/DoseWarnings';
 import { InstructionStepCard } from '@/components/doses/InstructionStepCard';
-import { AccentCard, AppText, Badge, Button, Column, Row } from '@/components/ui';
 import { formatVolume } from '@/domain/format/units';
 import type { InstructionStep } from '@/domain/types';
 import { useTailoringContext } from '@/hooks/useActiveTub';
@@ -25,24 +24,15 @@ export function QuickFixCard({
   return (
     <>
       {warnings.length > 0 && <DoseWarnings warnings={warnings} />}
-      <AccentCard testID="quick-fix">
-        <Row justify="space-between" wrap>
-          <AppText variant="overline" color="onAccentSecondary">
-            {step.title}
-          </AppText>
-          <Badge variant="onAccent" label={`For ${formatVolume(tub.volumeLitres, units)}`} />
-        </Row>
-        <Column>
-          <AppText variant="display22" color="onAccent" role="heading">
-            {step.dose.product.name}
-          </AppText>
-          <DoseFigure dose={step.dose} units={units} />
-        </Column>
-        <AppText variant="bodyMedium" color="onAccent">
-          {step.body}
-        </AppText>
-        <Button variant="onAccent" icon="checkmark" label="I've added it" onPress={onToggle} />
-      </AccentCard>
+      <DoseOfferCard
+        testID="quick-fix"
+        caption={step.title}
+        badgeLabel={`For ${formatVolume(tub.volumeLitres, units)}`}
+        dose={step.dose}
+        units={units}
+        instruction={step.body}
+        onConfirm={onToggle}
+      />
     </>
   );
 }

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { DoseOfferCard } from '@/components/doses/DoseOfferCard';
+import { DoseWarnings } from '@/components/doses/DoseWarnings';
+import { Button, Notice, TaskCard } from '@/components/ui';
+import { formatWorking } from '@/domain/calculator/formatWorking';
+import type { DoseResult } from '@/domain/calculator/types';
+import type { SplitDose } from '@/domain/doses/splitDose';
+import { formatDuration, formatTimeInSentence } from '@/domain/format/dates';
+import { formatAmount } from '@/domain/format/units';
+import { describeDosedWater } from '@/domain/products/describeDose';
+import type { Units } from '@/domain/types';
+import { useTailoringContext } from '@/hooks/useActiveTub';
+import { useNow } from '@/hooks/useRuntime';
+import { useSplitDose } from '@/hooks/useSplitDose';
+import { LoggedDoseCard } from './LoggedDoseCard';
+
+function describeSplit({ product, amount, doseCount }: SplitDose, units: Units): string {
+  return `Add ${doseCount} doses of ${formatAmount(amount, product.doseUnit, units)}, ${formatDuration(product.waitMinutes)} apart, then retest.`;
+}
+
+export function CalculatedDose({ result }: { result: DoseResult }): ReactElement {
+  const { dose, readingChanges, cautions } = result;
+  const { product, doseCount } = dose;
+  const { tub, units } = useTailoringContext();
+  const now = useNow();
+  const { loggedParts, warnings, logNextPart, withdrawPart, restartCount } = useSplitDose(dose);
+  const [lastPart] = loggedParts;
+  const isComplete = lastPart !== undefined && loggedParts.length >= doseCount;
+
+  return (
+    <>
+      {isComplete ? (
+        <LoggedDoseCard product={product} lastPart={lastPart} />
+      ) : (
+        <>
+          {warnings.length > 0 && <DoseWarnings warnings={warnings} />}
+          {cautions.map((caution) => (
+            <Notice key={caution} tone="amber" message={caution} />
+          ))}
+          <DoseOfferCard
+            testID="calculator-result"
+            caption={doseCount > 1 ? `Dose ${loggedParts.length + 1} of ${doseCount}` : 'One dose'}
+            badgeLabel={
+              readingChanges[loggedParts.length] ?? describeDosedWater(product, tub, units)
+            }
+            dose={dose}
+            units={units}
+            instruction={
+              doseCount > 1 ? `${describeSplit(dose, units)} ${product.usage}` : product.usage
+            }
+            onConfirm={logNextPart}
+          />
+        </>
+      )}
+      {loggedParts.map((part) => (
+        <TaskCard
+          key={part.id}
+          title={product.name}
+          subtitle={`Added at ${formatTimeInSentence(new Date(part.addedAt), now)}`}
+          dose={part}
+          isDone
+          onToggle={() => withdrawPart(part)}
+        />
+      ))}
+      <Notice isPlain icon="calculator-outline" message={formatWorking(dose, tub, units)} />
+      {isComplete ? (
+        <Button variant="link" label="Add this dose again" onPress={restartCount} />
+      ) : (
+        <Notice isPlain icon="shield-checkmark-outline" message={product.safety} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { AccentCard, AppText, Badge, Button, Column, Row } from '@/components/ui';
+import type { Dose } from '@/domain/doses/doseAmount';
+import type { Units } from '@/domain/types';
+import { DoseFigure } from './DoseFigure';
+
+interface DoseOfferCardProps {
+  caption: string;
+  badgeLabel: string;
+  dose: Dose;
+  units: Units;
+  instruction: string;
+  onConfirm: () => void;
+  testID?: string;
+}
+
+/** A dose to add now, with the button that logs it. */
+export function DoseOfferCard({
+  caption,
+  badgeLabel,
+  dose,
+  units,
+  instruction,
+  onConfirm,
+  testID,
+}: DoseOfferCardProps): ReactElement {
+  return (
+    <AccentCard testID={testID}>
+      <Row justify="space-between" wrap>
+        <AppText variant="overline" color="onAccentSecondary">
+          {caption}
+        </AppText>
+        <Badge variant="onAccent" label={badgeLabel} />
+      </Row>
+      <Column aria-live="polite">
+        <AppText variant="display22" color="onAccent" role="heading">
+          {dose.product.name}
+        </AppText>
+        <DoseFigure dose={dose} units={units} />
+      </Column>
+      <AppText variant="bodyMedium" color="onAccent">
+        {instruction}
+      </AppText>
+      <Button variant="onAccent" icon="checkmark" label="I've added it" onPress={onConfirm} />
+    </AccentCard>
+  );
+}

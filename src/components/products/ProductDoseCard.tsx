@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { DoseFigure } from '@/components/doses/DoseFigure';
+import { AccentCard, AppText, Badge, Button, Row } from '@/components/ui';
+import { calculateAmount } from '@/domain/doses/doseAmount';
+import { describeDosedWater, describeEffect } from '@/domain/products/describeDose';
+import type { Product, Tub, Units } from '@/domain/types';
+
+interface ProductDoseCardProps {
+  product: Product;
+  tub: Tub;
+  units: Units;
+  onOpenCalculator: () => void;
+}
+
+export function ProductDoseCard({
+  product,
+  tub,
+  units,
+  onOpenCalculator,
+}: ProductDoseCardProps): ReactElement {
+  const dose = { product, amount: calculateAmount(product, tub) };
+  const effect = describeEffect(dose, tub);
+  return (
+    <AccentCard testID="product-dose">
+      <Row justify="space-between" wrap>
+        <AppText variant="overline" color="onAccentSecondary">
+          Your dose
+        </AppText>
+        <Badge variant="onAccent" label={describeDosedWater(product, tub, units)} />
+      </Row>
+      <DoseFigure dose={dose} units={units} />
+      {effect && (
+        <AppText variant="bodyMedium" color="onAccent">
+          {`${effect} How much you need depends on your test.`}
+        </AppText>
+      )}
+      <Button
+        variant="onAccent"
+        icon="calculator-outline"
+        label="Open the calculator"
+        onPress={onOpenCalculator}
+      />
+    </AccentCard>
+  );
+}

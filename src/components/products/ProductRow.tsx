@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { ProductIllustration } from '@/components/illustrations';
+import { Badge, ListRow } from '@/components/ui';
+import type { Product } from '@/domain/types';
+
+interface ProductRowProps {
+  product: Product;
+  isForThisTub: boolean;
+  onPress: () => void;
+}
+
+export function ProductRow({ product, isForThisTub, onPress }: ProductRowProps): ReactElement {
+  return (
+    <ListRow
+      leading={<ProductIllustration kind={product.kind} height={58} />}
+      title={product.name}
+      subtitle={isForThisTub ? getFirstSentence(product.purpose) : undefined}
+      trailing={
+        isForThisTub ? undefined : <Badge label="Not for this tub" icon="ban" tone="amber" />
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+function getFirstSentence(text: string): string {
+  return text.replace(/\. .*/, '.');
+}
