@@ -1,9 +1,10 @@
 import { listDoseWarnings, type DoseWarning } from '@/domain/doses/doseGuards';
+import { findCurrentTest } from '@/domain/tubs/refill';
 import type { Product } from '@/domain/types';
 import { awaitSave } from '@/services/feedback/toast';
 import { recordDose, type BuildRelatedEdits, type DoseEntry } from '@/stores/actions/doseActions';
 import { useAccount, useContent } from './useAccount';
-import { useActiveTub, useCurrentTest, useTubRecords } from './useActiveTub';
+import { useActiveTub, useTubRecords } from './useActiveTub';
 import { useConfirm } from './useConfirm';
 import { useNow, useServices } from './useRuntime';
 
@@ -11,6 +12,8 @@ interface ConfirmDoseOptions {
   buildRelatedEdits?: BuildRelatedEdits;
   /** Ids of the earlier parts of a split dose, which do not count as a repeat. */
   splitDoseIds?: readonly string[];
+  /** The screen's own reasons to ask first, shown in the same confirmation as the guards. */
+  extraWarnings?: readonly string[];
 }
 
 interface DoseConfirmation {
@@ -20,16 +23,24 @@ interface DoseConfirmation {
   confirmDose: (entry: Omit<DoseEntry, 'tubId'>, options?: ConfirmDoseOptions) => Promise<boolean>;
 }
 
-/** Every screen that offers a dose for the active tub goes through this hook. */
-export function useConfirmDose(): DoseConfirmation {
+/**
+ * Every screen that offers a dose for the active tub goes through this hook. `pendingRefillTime` is
+ * a refill that the tub does not record yet: the guards ignore the doses and tests before it.
+ */
+export function useConfirmDose(pendingRefillTime?: Date): DoseConfirmation {
   const account = useAccount();
   const { haptics } = useServices();
   const requestConfirmation = useConfirm();
+  const activeTub = useActiveTub();
+  const tub = {
+    ...activeTub,
+    refilledAt: pendingRefillTime?.toISOString() ?? activeTub.refilledAt,
+  };
   const guardInput = {
-    tub: useActiveTub(),
+    tub,
     content: useContent(),
     doseRecords: useTubRecords('doses'),
-    currentTest: useCurrentTest(),
+    currentTest: findCurrentTest(useTubRecords('tests'), tub),
     now: useNow(),
   };
 
@@ -37,11 +48,15 @@ export function useConfirmDose(): DoseConfirmation {
     listDoseWarnings({ ...guardInput, product, splitDoseIds });
 
   const confirmDose: DoseConfirmation['confirmDose'] = async (entry, options) => {
-    const warnings = listWarnings(entry.product, options?.splitDoseIds);
+    const guardWarnings = listWarnings(entry.product, options?.splitDoseIds);
+    const warnings = [
+      ...(options?.extraWarnings ?? []),
+      ...guardWarnings.map(({ message }) => message),
+    ];
     if (warnings.length > 0) {
       const isConfirmed = await requestConfirmation({
         title: `Add ${entry.product.name} now?`,
-        message: warnings.map((warning) => warning.message).join('\n\n'),
+        message: warnings.join('\n\n'),
         confirmLabel: 'Add it anyway',
         cancelLabel: 'Not now',
         isDestructive: true,

@@ -1,10 +1,70 @@
-import type { ReactElement } from 'react';
-import { Page, TabHeader } from '@/components/ui';
+import { useState, type ReactElement } from 'react';
+import { GuideFinished } from '@/components/guides/GuideFinished';
+import { GuideOpening } from '@/components/guides/GuideOpening';
+import { GuideSteps } from '@/components/guides/GuideSteps';
+import { Screen, StackHeader, StateView } from '@/components/ui';
+import type { Guide } from '@/domain/types';
+import { useAccount, useContent } from '@/hooks/useAccount';
+import { useCurrentTest, useTailoringContext } from '@/hooks/useActiveTub';
+import { useFinishGuide } from '@/hooks/useFinishGuide';
+import { useGuideRun } from '@/hooks/useGuideRun';
+import { useNow } from '@/hooks/useRuntime';
+import type { ScreenProps } from '@/navigation/routes';
+import { awaitSave } from '@/services/feedback/toast';
+import { startGuide } from '@/stores/actions/guideActions';
 
-export function GuideScreen(): ReactElement {
+function GuideFlow({ guide }: { guide: Guide }): ReactElement {
+  const account = useAccount();
+  const context = useTailoringContext();
+  const { careTasks } = useContent();
+  const currentTest = useCurrentTest();
+  const now = useNow();
+  const run = useGuideRun(guide);
+  const finishGuide = useFinishGuide();
+  const [isFinished, setIsFinished] = useState(false);
+  const { tub } = context;
+
+  if (isFinished) {
+    return (
+      <GuideFinished
+        guide={guide}
+        tub={tub}
+        hasTask={careTasks.some((task) => task.guideId === guide.id)}
+        hasCurrentTest={currentTest !== undefined}
+        now={now}
+      />
+    );
+  }
+  if (!run) {
+    return (
+      <GuideOpening
+        guide={guide}
+        context={context}
+        onStart={() => awaitSave(startGuide(account, { tubId: tub.id, guideId: guide.id }))}
+      />
+    );
+  }
   return (
-    <Page>
-      <TabHeader title="Guide" />
-    </Page>
+    <GuideSteps
+      guide={guide}
+      run={run}
+      context={context}
+      onFinish={async () => setIsFinished(await finishGuide(guide))}
+    />
+  );
+}
+
+export function GuideScreen({ route, navigation }: ScreenProps<'Guide'>): ReactElement {
+  const guide = useContent().guides.find(({ id }) => id === route.params.guideId);
+  if (guide) return <GuideFlow guide={guide} />;
+  return (
+    <Screen header={<StackHeader title="Guide" />}>
+      <StateView
+        icon="book-outline"
+        title="This guide is no longer here"
+        message="It has been removed or replaced by a newer one."
+        action={{ label: 'See all guides', onPress: () => navigation.replace('Guides') }}
+      />
+    </Screen>
   );
 }

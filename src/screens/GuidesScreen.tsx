@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { Page, TabHeader } from '@/components/ui';
+import { GuideList } from '@/components/guides/GuideList';
+import { Screen, StackHeader } from '@/components/ui';
+import { useActiveTub } from '@/hooks/useActiveTub';
 
 export function GuidesScreen(): ReactElement {
+  const tub = useActiveTub();
   return (
-    <Page>
-      <TabHeader title="Guides" />
-    </Page>
+    <Screen header={<StackHeader title="Guides" subtitle={tub.name} />}>
+      <GuideList />
+    </Screen>
   );
 }

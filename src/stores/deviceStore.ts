@@ -1,20 +1,18 @@
 import { createStore, type StoreApi } from 'zustand';
+import type { GuideProgress } from '@/domain/guides/guideRun';
+import type { DateReset } from '@/domain/weekly/dateResets';
 import type { KeyValueStorage } from '@/services/platform/types';
 import { createMutex } from '@/services/storage/createMutex';
-import { readJson, writeJson } from '@/services/storage/jsonStorage';
+import { readDisposableJson, writeJson } from '@/services/storage/jsonStorage';
 import { getUserKeys } from '@/services/storage/storageKeys';
-
-export interface GuideProgress {
-  /** Distinguishes the doses of this run of the guide from those of earlier runs. */
-  runId: string;
-  doneStepIds: string[];
-}
 
 /** A user's state that is stored on this device and not synced. */
 export interface DeviceState {
   activeTubId?: string;
   /** Keyed by `${tubId}/${guideId}`. */
   guideProgress: Record<string, GuideProgress | undefined>;
+  /** The latest reset of each tub date, keyed by `${tubId}/${field}`. */
+  dateResets: Record<string, DateReset | undefined>;
 }
 
 export interface DeviceStore extends StoreApi<DeviceState> {
@@ -27,8 +25,8 @@ export async function openDeviceStore(
   userId: string,
 ): Promise<DeviceStore> {
   const key = getUserKeys(userId).deviceState;
-  const stored = await readJson<DeviceState>(storage, key);
-  const store = createStore<DeviceState>(() => ({ guideProgress: {}, ...stored }));
+  const stored = await readDisposableJson<DeviceState>(storage, key);
+  const store = createStore<DeviceState>(() => ({ guideProgress: {}, dateResets: {}, ...stored }));
   const runExclusive = createMutex();
   return {
     ...store,

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { AppText, Badge, Button, Column, TaskCard } from '@/components/ui';
+import { AppText, Badge, TaskCard } from '@/components/ui';
 import type { TailoredStep } from '@/domain/content/tailoring';
 import type { DoseWarning } from '@/domain/doses/doseGuards';
-import { formatEquivalents } from '@/domain/doses/measure';
+import { formatDoseSummary } from '@/domain/doses/measure';
 import type { Units } from '@/domain/types';
 import { DoseWarnings } from './DoseWarnings';
+import { StepLinks } from './StepLinks';
 
 interface InstructionStepCardProps {
   step: TailoredStep;
@@ -18,38 +18,6 @@ interface InstructionStepCardProps {
   statusText?: string;
   /** Omit while the step cannot be ticked. */
   onToggle?: () => void;
-}
-
-function StepLinks({ step }: { step: TailoredStep }): ReactElement | null {
-  const navigation = useNavigation();
-  const { guideId, problemId, opensNewTest } = step;
-  if (!guideId && !problemId && !opensNewTest) return null;
-  const linkProps = {
-    variant: 'secondary',
-    isCompact: true,
-    trailingIcon: 'arrow-forward',
-  } as const;
-  return (
-    <Column gap="sm" align="flex-start">
-      {opensNewTest && (
-        <Button {...linkProps} label="Log a test" onPress={() => navigation.navigate('NewTest')} />
-      )}
-      {guideId && (
-        <Button
-          {...linkProps}
-          label="Open the guide"
-          onPress={() => navigation.navigate('Guide', { guideId })}
-        />
-      )}
-      {problemId && (
-        <Button
-          {...linkProps}
-          label="Solve that problem"
-          onPress={() => navigation.navigate('Problem', { problemId })}
-        />
-      )}
-    </Column>
-  );
 }
 
 /** One step of a guide or of a problem's remedy. */
@@ -67,8 +35,7 @@ export function InstructionStepCard({
   const isExpanded = choice.isCurrent === isCurrent ? choice.isExpanded : isCurrent;
   const { dose } = step;
   const doseSummary =
-    dose &&
-    [dose.product.name, statusText ?? formatEquivalents(dose, units)].filter(Boolean).join(' · ');
+    dose && (statusText ? `${dose.product.name} · ${statusText}` : formatDoseSummary(dose, units));
 
   return (
     <TaskCard

@@ -27,3 +27,8 @@ export function formatEquivalents(dose: Dose, units: Units): string {
   const ounces = units === 'imperial' && formatImperialAmount(dose.amount, dose.product.doseUnit);
   return [ounces, formatMeasure(dose)].filter(Boolean).join(' · ');
 }
+
+/** Formats "Clarifier · about 2¾ capfuls". */
+export function formatDoseSummary(dose: Dose, units: Units): string {
+  return [dose.product.name, formatEquivalents(dose, units)].filter(Boolean).join(' · ');
+}

@@ -41,7 +41,7 @@ function isStepForTub(step: CareStep, { content, tub }: WeeklyPlanInput): boolea
 export function buildWeeklyPlan(input: WeeklyPlanInput): WeeklyPlan {
   const careSteps = input.content.careSteps
     .filter((step) => isStepForTub(step, input))
-    .map((step) => buildCareStep(step, input));
+    .map((step, index) => buildCareStep({ ...step, title: `${index + 1} · ${step.title}` }, input));
   const tasks = listWeeklyTasks(input);
   const items = [...careSteps, ...tasks];
   const heldCount = careSteps.filter((step) => step.hold).length;

@@ -1,0 +1,63 @@
+import { findProduct, isProductForSanitizer, type Catalogue } from '@/domain/content/catalogue';
+import type { Dose } from '@/domain/doses/doseAmount';
+import { formatCount } from '@/domain/format/numbers';
+import { findPlanForTest } from '@/domain/plan/findSupersededPlans';
+import { findOutdatedReason, listPlanSteps, listRemainingSteps } from '@/domain/plan/planProgress';
+import type { ActionPlan, PlanStep, Product, Tub, WaterTest } from '@/domain/types';
+import { getWeekStart } from './weeks';
+
+/** A plan's shock replaces its sanitizer step. */
+const SANITIZER_KINDS: readonly Product['kind'][] = ['chlorine', 'bromine', 'shock'];
+
+const OUTCOME_SUMMARIES: Record<ActionPlan['outcome'], string> = {
+  balanced: 'Water balanced, nothing to add',
+  balancedSoFar: 'Balanced so far',
+  needsBalancing: 'Your plan is done',
+};
+
+export interface BalanceInput {
+  tub: Tub;
+  content: Catalogue;
+  /** The newest test since the last refill. */
+  currentTest: WaterTest | undefined;
+  plans: readonly ActionPlan[];
+  planSteps: readonly PlanStep[];
+  now: Date;
+}
+
+export interface BalanceStatus {
+  planId: string;
+  summary: string;
+  /** One of the plan's equal sanitizer doses. */
+  dose?: Dose;
+  hasPendingSteps: boolean;
+}
+
+function findSanitizerDose(step: PlanStep, { content, tub }: BalanceInput): Dose | undefined {
+  const product = findProduct(content, step.productId);
+  if (!product || !step.amount || !SANITIZER_KINDS.includes(product.kind)) return undefined;
+  return isProductForSanitizer(product, tub.sanitizer)
+    ? { product, amount: step.amount }
+    : undefined;
+}
+
+/** Describes the stored plan of this week's test. Returns undefined when a test is needed. */
+export function getBalanceStatus(input: BalanceInput): BalanceStatus | undefined {
+  const { currentTest, now } = input;
+  if (!currentTest || getWeekStart(new Date(currentTest.testedAt)) !== getWeekStart(now)) return;
+  const plan = findPlanForTest(input.plans, currentTest.id);
+  if (!plan) return;
+
+  const planSteps = listPlanSteps(input.planSteps, plan.id);
+  const pendingSteps = plan.status === 'open' ? listRemainingSteps(planSteps) : [];
+  const status = { planId: plan.id, hasPendingSteps: pendingSteps.length > 0 };
+  if (!status.hasPendingSteps) return { ...status, summary: OUTCOME_SUMMARIES[plan.outcome] };
+
+  const doses = pendingSteps.flatMap((step) => findSanitizerDose(step, input) ?? []);
+  const [dose] = doses;
+  const doseSummary = dose && `${dose.product.name}${doses.length > 1 ? ` × ${doses.length}` : ''}`;
+  const progressSummary = findOutdatedReason({ ...input, test: currentTest, planSteps })
+    ? 'Retest before you add more'
+    : `${formatCount(pendingSteps.length, 'step')} left in your plan`;
+  return { ...status, dose, summary: [doseSummary, progressSummary].filter(Boolean).join(' · ') };
+}
