@@ -5,9 +5,10 @@ import { ApiError } from '@/services/api/ApiError';
 import type { Session } from '@/services/api/authApi';
 import { createHttpClient } from '@/services/api/httpClient';
 import type { PlatformServices } from '@/services/platform/types';
+import { createClosableStorage } from '@/services/storage/createClosableStorage';
 import { Replica } from '@/services/sync/Replica';
 import { SyncEngine, type SyncPhase } from '@/services/sync/SyncEngine';
-import type { Edit, Snapshot } from '@/services/sync/types';
+import type { BuildEdits, Snapshot } from '@/services/sync/types';
 import { buildSupersedeEdits } from './actions/supersedePlans';
 import { openContentStore, type ContentState } from './contentStore';
 import { openDeviceStore, type DeviceStore } from './deviceStore';
@@ -15,7 +16,7 @@ import { openDeviceStore, type DeviceStore } from './deviceStore';
 export interface SyncStatus {
   isOnline: boolean;
   phase: SyncPhase;
-  /** The cause of the `failed` phase: an ApiError, or a storage error. */
+  /** The ApiError or storage error of the last sync. It stays during a retry. */
   error?: unknown;
   lastSyncedAt?: Date;
 }
@@ -31,7 +32,7 @@ export interface Account {
   createId: () => string;
   getNow: () => Date;
   /** The one write path: stores the edits, supersedes outdated plans and starts a sync. */
-  commit: (buildEdits: (snapshot: Snapshot) => Edit[]) => Promise<void>;
+  commit: (buildEdits: BuildEdits) => Promise<void>;
   discardRejected: Replica['discardRejected'];
   loadOlderRecords: Replica['loadOlderRecords'];
   loadRecordsSince: Replica['loadRecordsSince'];
@@ -56,37 +57,55 @@ export async function openAccount({
   onUnauthorized,
   onRejected,
 }: AccountOptions): Promise<Account> {
-  const { storage, createId } = services;
+  const { createId } = services;
+  const storage = createClosableStorage(services.storage);
   const { token, user } = session;
   const api = createAccountApi(createHttpClient(services.httpConfig, { token, onUnauthorized }));
   const [replica, contentStore, deviceStore] = await Promise.all([
-    Replica.open({ userId: user.id, storage, createId, getNow }),
+    Replica.open({
+      userId: user.id,
+      storage,
+      createId,
+      getNow,
+      buildDerivedEdits: buildSupersedeEdits,
+    }),
     openContentStore(storage, api),
     openDeviceStore(storage, user.id),
   ]);
 
-  const recordStore = createStore<Snapshot>(() => replica.getSnapshot());
-  replica.subscribe((snapshot) => recordStore.setState(snapshot));
-  const syncStore = createStore<SyncStatus>(() => ({ isOnline: true, phase: 'idle' }));
+  const recordStore = replica.snapshotStore;
+  const syncStore = createStore<SyncStatus>(() => ({
+    isOnline: true,
+    phase: 'idle',
+    lastSyncedAt: replica.pullState.getLastSyncedAt(),
+  }));
 
   const engine = new SyncEngine({
     userId: user.id,
     replica,
     api,
-    onRejected,
-    onPullComplete: () => replica.commit(buildSupersedeEdits),
-    onPhaseChange(phase, error) {
-      syncStore.setState(
-        phase === 'idle' ? { phase, error, lastSyncedAt: getNow() } : { phase, error },
-      );
-      // 409: the token belongs to another user than this queue does.
-      if (error instanceof ApiError && error.status === 409) onUnauthorized();
+    onStart: () => syncStore.setState({ phase: 'syncing' }),
+    onSuccess() {
+      const hasRecovered = syncStore.getState().error !== undefined;
+      const lastSyncedAt = replica.pullState.getLastSyncedAt();
+      syncStore.setState({ phase: 'idle', error: undefined, lastSyncedAt });
+      // Content has no retry timer of its own.
+      if (hasRecovered) void contentStore.getState().refreshContent();
+    },
+    onFailure(error) {
+      syncStore.setState({ phase: 'failed', error });
+      if (error instanceof ApiError && error.code === 'user_mismatch') onUnauthorized();
     },
   });
 
   async function refresh(): Promise<void> {
     await Promise.all([contentStore.getState().refreshContent(), engine.requestSync()]);
   }
+
+  recordStore.subscribe(({ rejectedEntries }, previous) => {
+    const added = rejectedEntries.filter((entry) => !previous.rejectedEntries.includes(entry));
+    if (added.length > 0) onRejected(added.length);
+  });
 
   const unsubscribeFromConnectivity = services.connectivity.subscribe((isOnline) => {
     const hasReconnected = isOnline && !syncStore.getState().isOnline;
@@ -106,15 +125,16 @@ export async function openAccount({
     refresh,
     async commit(buildEdits) {
       await replica.commit(buildEdits);
-      await replica.commit(buildSupersedeEdits);
       if (syncStore.getState().isOnline) void engine.requestSync();
     },
     discardRejected: (recordId) => replica.discardRejected(recordId),
     loadOlderRecords: (tubId) => replica.loadOlderRecords(tubId),
     loadRecordsSince: (tubId, startDate) => replica.loadRecordsSince(tubId, startDate),
-    close() {
+    async close() {
       unsubscribeFromConnectivity();
-      return engine.stop();
+      engine.stop();
+      await replica.waitUntilIdle();
+      await storage.close();
     },
   };
 }

@@ -1,5 +1,6 @@
-import type { AxiosInstance } from 'axios';
+import { AxiosError, type AxiosInstance } from 'axios';
 import type { ApiSchemas } from '@/domain/types';
+import { ApiError } from './ApiError';
 
 export interface ContentDownload {
   body: unknown;
@@ -17,7 +18,14 @@ export interface AccountApi {
 
 export function createAccountApi(client: AxiosInstance): AccountApi {
   return {
-    sync: async (request) => (await client.post<ApiSchemas['SyncResponse']>('/sync', request)).data,
+    async sync(request) {
+      const { data } = await client.post<ApiSchemas['SyncResponse']>('/sync', request);
+      // A captive portal answers 200 with its own page.
+      if (data?.results?.length !== request.mutations.length) {
+        throw new ApiError(new AxiosError('POST /sync did not return one result per mutation'));
+      }
+      return data;
+    },
     async downloadContent(etag) {
       const response = await client.get<unknown>('/content', {
         headers: { 'If-None-Match': etag },

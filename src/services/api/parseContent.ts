@@ -1,26 +1,71 @@
-import { array, number, object, string } from 'yup';
 import { getProduct, getRange, PRODUCT_IDS } from '@/domain/content/catalogue';
 import { PARAMETERS } from '@/domain/readings/parameters';
-import type { Content } from '@/domain/types';
+import type { Content, InstructionStep, ProblemGuide } from '@/domain/types';
+import { contentSchema } from './contentSchema';
 
-const entrySchema = object({ id: string().required() });
+type References = Pick<InstructionStep, 'productId' | 'bromineProductId' | 'guideId' | 'problemId'>;
 
-const contentSchema = object({
-  parameterRanges: array(
-    object({ idealLow: number().required(), idealHigh: number().required() }),
-  ).required(),
-  products: array(entrySchema.shape({ doseAmount: number().positive().required() })).required(),
-  careSteps: array(entrySchema).required(),
-  careTasks: array(entrySchema).required(),
-  guides: array(entrySchema).required(),
-  problemGuides: array(entrySchema).required(),
-});
+/** The products whose dose the plan calculates from a change in a reading. */
+const BALANCING_PRODUCT_IDS = [
+  PRODUCT_IDS.alkalinityUp,
+  PRODUCT_IDS.alkalinityDown,
+  PRODUCT_IDS.phUp,
+  PRODUCT_IDS.phDown,
+  PRODUCT_IDS.calciumUp,
+  PRODUCT_IDS.chlorineGranules,
+  PRODUCT_IDS.bromineGranules,
+];
 
-/** Throws when `body` is malformed or lacks a range or product that the rules need. */
+function assertResolves(
+  id: string | undefined,
+  entries: readonly { id: string }[],
+  listName: string,
+): void {
+  if (id !== undefined && !entries.some((entry) => entry.id === id)) {
+    throw new Error(`${listName} has no entry with id "${id}"`);
+  }
+}
+
+function listProblemSteps({ openingStep, nodes }: ProblemGuide): InstructionStep[] {
+  const outcomeSteps = nodes.flatMap((node) => (node.type === 'outcome' ? node.steps : []));
+  return openingStep ? [openingStep, ...outcomeSteps] : outcomeSteps;
+}
+
+function assertReferencesResolve(content: Content): void {
+  const referrers: References[] = [
+    ...content.careSteps,
+    ...content.careTasks,
+    ...content.guides.flatMap((guide) => guide.steps),
+    ...content.problemGuides.flatMap(listProblemSteps),
+  ];
+  for (const { productId, bromineProductId, guideId, problemId } of referrers) {
+    assertResolves(productId, content.products, 'content.products');
+    assertResolves(bromineProductId, content.products, 'content.products');
+    assertResolves(guideId, content.guides, 'content.guides');
+    assertResolves(problemId, content.problemGuides, 'content.problemGuides');
+  }
+  for (const { id, nodes } of content.problemGuides) {
+    const answers = nodes.flatMap((node) => (node.type === 'question' ? node.answers : []));
+    answers.forEach(({ nodeId }) => assertResolves(nodeId, nodes, `nodes of problem "${id}"`));
+  }
+}
+
+function assertRulesHaveInputs(content: Content): void {
+  PARAMETERS.forEach((parameter) => getRange(content, parameter));
+  Object.values(PRODUCT_IDS).forEach((productId) => getProduct(content, productId));
+  for (const productId of BALANCING_PRODUCT_IDS) {
+    const { effectPerDose, effectParameter } = getProduct(content, productId);
+    if (effectPerDose === undefined || effectParameter === undefined) {
+      throw new Error(`Product "${productId}" needs effectPerDose and effectParameter`);
+    }
+  }
+}
+
+/** Throws when `body` is malformed, has a dangling reference or lacks an input of the rules. */
 export function parseContent(body: unknown): Content {
   contentSchema.validateSync(body, { strict: true });
   const content = body as Content;
-  PARAMETERS.forEach((parameter) => getRange(content, parameter));
-  Object.values(PRODUCT_IDS).forEach((productId) => getProduct(content, productId));
+  assertReferencesResolve(content);
+  assertRulesHaveInputs(content);
   return content;
 }

@@ -16,6 +16,14 @@ export async function readJson<Value>(
   return value;
 }
 
+/** For a value that the app can do without: an unreadable one counts as absent. */
+export function readDisposableJson<Value>(
+  storage: KeyValueStorage,
+  key: string,
+): Promise<Value | undefined> {
+  return readJson<Value>(storage, key).catch(() => undefined);
+}
+
 export function writeManyJson(
   storage: KeyValueStorage,
   entries: readonly [key: string, value: unknown][],

@@ -6,7 +6,7 @@ export const CONTENT_KEY = `${KEY_PREFIX}/content`;
 
 export interface UserKeys {
   prefix: string;
-  syncState: string;
+  pullState: string;
   deviceState: string;
   queuePrefix: string;
   recordsPrefix: string;
@@ -16,7 +16,7 @@ export function getUserKeys(userId: string): UserKeys {
   const prefix = `${KEY_PREFIX}/users/${userId}/`;
   return {
     prefix,
-    syncState: `${prefix}sync`,
+    pullState: `${prefix}pull`,
     deviceState: `${prefix}device`,
     queuePrefix: `${prefix}queue/`,
     recordsPrefix: `${prefix}records/`,

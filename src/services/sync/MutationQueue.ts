@@ -1,12 +1,20 @@
 import type { KeyValueStorage } from '@/services/platform/types';
 import { listKeys, readManyJson, writeManyJson } from '@/services/storage/jsonStorage';
-import { getRecordId, listParentIds } from './edits';
-import type { Mutation, MutationResult, QueueEntry } from './types';
+import { getRecordId } from './edits';
+import { findRejectionUpdates, listRejectedWithOrphans } from './rejections';
+import type { Mutation, MutationResult, QueueEntry, SyncResponse } from './types';
 
-/** Applied, or overtaken by a deletion. Neither needs the owner's attention. */
-const SETTLED_STATUSES = [200, 410];
+const ACCEPTED_STATUS = 200;
+const DELETED_STATUS = 410;
 
-/** The stored local writes, one key each, so that a save costs the same however many are queued. */
+function isRejection({ status }: MutationResult): boolean {
+  return status !== ACCEPTED_STATUS && status !== DELETED_STATUS;
+}
+
+/**
+ * The stored local writes, one key each, so that a save costs the same however many are queued.
+ * Memory changes only after storage has. Callers must not overlap the asynchronous methods.
+ */
 export class MutationQueue {
   /** Not stored: after a restart these are sent again, which the server treats as a no-op. */
   private readonly acknowledgedIds = new Set<string>();
@@ -14,7 +22,8 @@ export class MutationQueue {
   private constructor(
     private readonly storage: KeyValueStorage,
     private readonly keyPrefix: string,
-    private entries: readonly QueueEntry[],
+    /** In ascending order of insertion, which is the order of `sequence`. */
+    private readonly entriesBySequence: Map<number, QueueEntry>,
   ) {}
 
   static async open(storage: KeyValueStorage, keyPrefix: string): Promise<MutationQueue> {
@@ -22,97 +31,99 @@ export class MutationQueue {
     const entries = stored
       .filter((entry) => entry !== undefined)
       .sort((first, second) => first.sequence - second.sequence);
-    return new MutationQueue(storage, keyPrefix, entries);
+    const entriesBySequence = new Map(entries.map((entry) => [entry.sequence, entry]));
+    return new MutationQueue(storage, keyPrefix, entriesBySequence);
   }
 
-  /** Returns every mutation that still lies on top of the server's records, oldest first. */
+  /** Returns every entry that still lies on top of the server's records, oldest first. */
+  listEntries(): QueueEntry[] {
+    return [...this.entriesBySequence.values()];
+  }
+
   listMutations(): Mutation[] {
-    return this.entries.map((entry) => entry.mutation);
+    return this.listEntries().map(({ mutation }) => mutation);
   }
 
-  listPending(): Mutation[] {
-    return this.entries
-      .filter((entry) => !entry.rejection && !this.acknowledgedIds.has(entry.mutation.mutationId))
-      .map((entry) => entry.mutation);
+  /** Returns the entries that are waiting to be sent. */
+  listPending(): QueueEntry[] {
+    return this.listEntries().filter(
+      ({ rejection, mutation }) => !rejection && !this.acknowledgedIds.has(mutation.mutationId),
+    );
   }
 
-  listRejected(): QueueEntry[] {
-    return this.entries.filter((entry) => entry.rejection);
+  /** Stores the mutations of one commit in one write. */
+  append(mutations: readonly Mutation[]): Promise<void> {
+    const commitSequence = (this.listEntries().at(-1)?.sequence ?? 0) + 1;
+    return this.saveEntries(
+      mutations.map((mutation, index) => ({
+        sequence: commitSequence + index,
+        commitSequence,
+        mutation,
+      })),
+    );
   }
 
-  /**
-   * Stores `mutations`. If one corrects a rejected record, it replaces the rejected version, and
-   * the other rejected mutations are queued after it, since they may have failed as its children.
-   */
-  async append(mutations: readonly Mutation[]): Promise<void> {
-    const editedIds = new Set(mutations.map(getRecordId));
-    const rejected = this.listRejected();
-    const isCorrection = rejected.some((entry) => editedIds.has(getRecordId(entry.mutation)));
-    const replaced = isCorrection ? rejected : [];
-    const retried = replaced
-      .map((entry) => entry.mutation)
-      .filter((mutation) => !editedIds.has(getRecordId(mutation)));
+  async applyResponse({ results, changes, hasMore }: SyncResponse): Promise<void> {
+    await this.saveRejections(results.filter(isRejection));
 
-    const firstSequence = (this.entries.at(-1)?.sequence ?? 0) + 1;
-    const added = [...mutations, ...retried].map((mutation, index) => ({
-      sequence: firstSequence + index,
-      mutation,
-    }));
-    await this.saveEntries(added);
-    this.entries = [...this.entries, ...added];
-    await this.removeEntries(replaced);
-  }
+    const accepted = this.findEntries(results, ACCEPTED_STATUS);
+    const deletions = [...changes, ...accepted.map(({ mutation }) => mutation)].filter(
+      ({ operation }) => operation === 'delete',
+    );
+    const overtaken = this.findEntries(results, DELETED_STATUS).map(({ mutation }) => mutation);
+    const deletedIds = new Set([...deletions, ...overtaken].map(getRecordId));
+    const { obsolete, retryable } = findRejectionUpdates(this.listEntries(), accepted, deletedIds);
+    await this.saveEntries(retryable.map((entry) => ({ ...entry, rejection: undefined })));
+    await this.removeEntries(obsolete);
 
-  /** Returns the number of mutations that `results` rejects. */
-  async applyResults(results: readonly MutationResult[]): Promise<number> {
-    const rejections = new Map<string, QueueEntry['rejection']>();
-    for (const { mutationId, status, error } of results) {
-      if (SETTLED_STATUSES.includes(status)) this.acknowledgedIds.add(mutationId);
-      else rejections.set(mutationId, error ?? { code: 'rejected', message: `Status ${status}` });
+    for (const result of results) {
+      if (!isRejection(result)) this.acknowledgedIds.add(result.mutationId);
     }
-    if (rejections.size === 0) return 0;
-
-    this.entries = this.entries.map((entry) => ({
-      ...entry,
-      rejection: rejections.get(entry.mutation.mutationId) ?? entry.rejection,
-    }));
-    await this.saveEntries(this.listRejected());
-    return rejections.size;
+    // Until the last page, the pull may not have delivered the acknowledged records.
+    if (!hasMore) await this.removeAcknowledged();
   }
 
-  async removeAcknowledged(): Promise<void> {
+  discardRejected(recordId: string): Promise<void> {
+    return this.removeEntries(listRejectedWithOrphans(this.listEntries(), [recordId]));
+  }
+
+  private findEntries(results: readonly MutationResult[], status: number): QueueEntry[] {
+    const mutationIds = new Set(
+      results.filter((result) => result.status === status).map(({ mutationId }) => mutationId),
+    );
+    return this.listEntries().filter(({ mutation }) => mutationIds.has(mutation.mutationId));
+  }
+
+  private saveRejections(rejections: readonly MutationResult[]): Promise<void> {
+    return this.saveEntries(
+      this.listEntries().flatMap((entry) => {
+        const result = rejections.find(
+          ({ mutationId }) => mutationId === entry.mutation.mutationId,
+        );
+        return result ? { ...entry, rejection: { status: result.status, ...result.error } } : [];
+      }),
+    );
+  }
+
+  private async removeAcknowledged(): Promise<void> {
     await this.removeEntries(
-      this.entries.filter((entry) => this.acknowledgedIds.has(entry.mutation.mutationId)),
+      this.listEntries().filter(({ mutation }) => this.acknowledgedIds.has(mutation.mutationId)),
     );
     this.acknowledgedIds.clear();
   }
 
-  /** Removes the rejected mutations of a record and of its descendants. */
-  async discardRejected(recordId: string): Promise<void> {
-    const discardedIds = new Set([recordId]);
-    const rejected = this.listRejected();
-    for (const { mutation } of rejected) {
-      const isDescendant =
-        mutation.operation === 'upsert' &&
-        listParentIds(mutation.record).some((id) => discardedIds.has(id));
-      if (isDescendant) discardedIds.add(mutation.record.id);
-    }
-    await this.removeEntries(
-      rejected.filter((entry) => discardedIds.has(getRecordId(entry.mutation))),
-    );
-  }
-
-  private saveEntries(entries: readonly QueueEntry[]): Promise<void> {
-    return writeManyJson(
+  private async saveEntries(entries: readonly QueueEntry[]): Promise<void> {
+    if (entries.length === 0) return;
+    await writeManyJson(
       this.storage,
       entries.map((entry) => [this.keyPrefix + entry.sequence, entry]),
     );
+    entries.forEach((entry) => this.entriesBySequence.set(entry.sequence, entry));
   }
 
-  private async removeEntries(removed: readonly QueueEntry[]): Promise<void> {
-    if (removed.length === 0) return;
-    await this.storage.removeMany(removed.map((entry) => this.keyPrefix + entry.sequence));
-    const removedSet = new Set(removed);
-    this.entries = this.entries.filter((entry) => !removedSet.has(entry));
+  private async removeEntries(entries: readonly QueueEntry[]): Promise<void> {
+    if (entries.length === 0) return;
+    await this.storage.removeMany(entries.map(({ sequence }) => this.keyPrefix + sequence));
+    entries.forEach(({ sequence }) => this.entriesBySequence.delete(sequence));
   }
 }

@@ -1,5 +1,4 @@
 import type { KeyValueStorage } from '@/services/platform/types';
-import { createMutex } from '@/services/storage/createMutex';
 import { listKeys, readManyJson, writeManyJson } from '@/services/storage/jsonStorage';
 import { getRecordId } from './edits';
 import {
@@ -20,12 +19,15 @@ interface PartitionState extends Partition {
   records?: Map<string, SyncedRecord>;
 }
 
-/** The records that the server has confirmed, stored in partitions that load on demand. */
+/**
+ * The records that the server has confirmed, stored in partitions that load on demand.
+ * Callers must not overlap the asynchronous methods.
+ */
 export class RecordTable {
   private readonly partitionsByKey = new Map<string, PartitionState>();
   private readonly partitionsByRecordId = new Map<string, PartitionState>();
   private readonly unsavedPartitions = new Set<PartitionState>();
-  private readonly runExclusive = createMutex();
+  private readonly locatedIds = new Set<string>();
 
   private constructor(
     private readonly storage: KeyValueStorage,
@@ -50,28 +52,30 @@ export class RecordTable {
   listRecords<Name extends Entity>(
     scope: string,
     entity: Name,
-    startMonth = '',
+    startMonth: string,
   ): RecordByEntity[Name][] {
     return this.listPartitions(scope)
       .filter((partition) => partition.entity === entity && partition.month >= startMonth)
       .flatMap((partition) => [...(partition.records?.values() ?? [])] as RecordByEntity[Name][]);
   }
 
-  loadMonths(scope: string, startMonth = ''): Promise<void> {
-    return this.runExclusive(() =>
-      this.loadPartitions(this.listPartitions(scope).filter(({ month }) => month >= startMonth)),
+  loadMonths(scope: string, startMonth: string): Promise<void> {
+    return this.loadPartitions(
+      this.listPartitions(scope).filter(({ month }) => month >= startMonth),
     );
   }
 
-  /** Applies and stores `changes`. A record in `queuedIds` is either loaded already or new. */
-  applyChanges(changes: readonly Change[], queuedIds: ReadonlySet<string>): Promise<void> {
-    return this.runExclusive(async () => {
-      for (const change of changes) {
-        if (!queuedIds.has(getRecordId(change))) await this.loadStoredVersion(change);
-        await this.applyChange(change);
-      }
-      await this.savePartitions();
-    });
+  /** Declares that each record is loaded or new, so a change to it needs no search of old months. */
+  markLocated(recordIds: readonly string[]): void {
+    recordIds.forEach((id) => this.locatedIds.add(id));
+  }
+
+  async applyChanges(changes: readonly Change[]): Promise<void> {
+    for (const change of changes) {
+      await this.loadStoredVersion(change);
+      await this.applyChange(change);
+    }
+    await this.savePartitions();
   }
 
   private listPartitions(scope: string): PartitionState[] {
@@ -96,7 +100,8 @@ export class RecordTable {
 
   /** Loads every partition that could hold a version of the record which `change` must remove. */
   private async loadStoredVersion(change: Change): Promise<void> {
-    if (this.partitionsByRecordId.has(getRecordId(change))) return;
+    const id = getRecordId(change);
+    if (this.partitionsByRecordId.has(id) || this.locatedIds.has(id)) return;
     if (change.operation === 'upsert' && !canChangePartition(change.entity)) return;
     const scope = change.operation === 'delete' ? change.tubId : getPartition(change).scope;
     await this.loadPartitions(

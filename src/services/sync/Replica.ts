@@ -1,209 +1,142 @@
-import { subMonths } from 'date-fns/subMonths';
+import { createStore, type StoreApi } from 'zustand';
 import type { KeyValueStorage } from '@/services/platform/types';
 import { createMutex } from '@/services/storage/createMutex';
-import { readJson, writeJson } from '@/services/storage/jsonStorage';
 import { getUserKeys } from '@/services/storage/storageKeys';
-import { buildSnapshot } from './buildSnapshot';
+import { buildVisibleRecords, loadVisibleRecords } from './buildVisibleRecords';
 import { createMutation } from './createMutation';
 import { getRecordId } from './edits';
 import { MutationQueue } from './MutationQueue';
-import { ACCOUNT_SCOPE, getMonth, getPartition } from './partitions';
+import { PullState } from './PullState';
 import { RecordTable } from './RecordTable';
-import type { Edit, Mutation, Snapshot, SyncResponse } from './types';
-
-/** Covers the interval of a quarterly task. */
-const INITIAL_MONTH_COUNT = 4;
-const OLDER_MONTH_COUNT = 3;
-
-/** A smaller change of the clock offset is network latency and is not worth a write. */
-const CLOCK_TOLERANCE_MS = 1000;
-
-interface SyncState {
-  cursor: number;
-  serverOffsetMs: number;
-  hasCompletedFirstPull: boolean;
-}
+import { RecordWindow } from './RecordWindow';
+import { listUnresolvedRejections } from './rejections';
+import { reuseIfEqual } from './reuseIfEqual';
+import type { BuildEdits, Mutation, Snapshot, SyncResponse } from './types';
 
 export interface ReplicaOptions {
   userId: string;
   storage: KeyValueStorage;
   createId: () => string;
   getNow: () => Date;
+  /** Returns the edits that follow from the records. Runs within each commit and after each pull. */
+  buildDerivedEdits: BuildEdits;
 }
 
-/** One user's data on this device: the server's records, and the queued edits on top of them. */
+/**
+ * One user's data on this device: the server's records, and the queued edits on top of them.
+ * Operations run one at a time, so none sees another's partial result.
+ */
 export class Replica {
-  private readonly startMonthsByTubId = new Map<string, string>();
-  private readonly initialStartMonth: string;
-  private readonly listeners = new Set<(snapshot: Snapshot) => void>();
+  readonly snapshotStore: StoreApi<Snapshot>;
   private readonly runExclusive = createMutex();
-  private snapshot: Snapshot;
 
   private constructor(
     private readonly options: ReplicaOptions,
     private readonly table: RecordTable,
+    private readonly window: RecordWindow,
     private readonly queue: MutationQueue,
-    private syncState: SyncState,
+    readonly pullState: PullState,
   ) {
-    this.initialStartMonth = getMonth(
-      subMonths(options.getNow(), INITIAL_MONTH_COUNT).toISOString(),
-    );
-    this.snapshot = this.buildNextSnapshot();
+    this.snapshotStore = createStore(() => this.buildSnapshot(undefined));
   }
 
   static async open(options: ReplicaOptions): Promise<Replica> {
     const keys = getUserKeys(options.userId);
-    const [table, queue, syncState] = await Promise.all([
+    const [table, queue, pullState] = await Promise.all([
       RecordTable.open(options.storage, keys.recordsPrefix),
       MutationQueue.open(options.storage, keys.queuePrefix),
-      readJson<SyncState>(options.storage, keys.syncState),
+      PullState.open(options.storage, keys.pullState),
     ]);
-    const replica = new Replica(
-      options,
-      table,
-      queue,
-      syncState ?? { cursor: 0, serverOffsetMs: 0, hasCompletedFirstPull: false },
-    );
-    await table.loadMonths(ACCOUNT_SCOPE);
-    for (const { id } of table.listRecords(ACCOUNT_SCOPE, 'tubs')) {
-      await table.loadMonths(id, replica.initialStartMonth);
-    }
-    await replica.loadMonthsOfMutations(queue.listMutations());
-    await replica.publishWithLatestTests();
-    return replica;
-  }
-
-  getSnapshot(): Snapshot {
-    return this.snapshot;
-  }
-
-  getCursor(): number {
-    return this.syncState.cursor;
+    const window = await RecordWindow.open(table, options.getNow());
+    await loadVisibleRecords(window, queue.listMutations());
+    return new Replica(options, table, window, queue, pullState);
   }
 
   listPendingMutations(): Mutation[] {
-    return this.queue.listPending();
-  }
-
-  subscribe(listener: (snapshot: Snapshot) => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.queue.listPending().map(({ mutation }) => mutation);
   }
 
   /**
-   * Stores the edits atomically and only then shows them. `buildEdits` receives the snapshot that
-   * includes every earlier commit. Rejects, with nothing changed, when the write fails.
+   * Stores the edits in one write and only then shows them. `buildEdits` receives the snapshot
+   * that includes every earlier commit. Rejects, with nothing changed, when the write fails.
    */
-  commit(buildEdits: (snapshot: Snapshot) => Edit[]): Promise<void> {
-    return this.runExclusive(async () => {
-      const serverNowMs = this.options.getNow().getTime() + this.syncState.serverOffsetMs;
-      const mutations = buildEdits(this.snapshot).map((edit) =>
-        createMutation(edit, this.snapshot, this.options.createId(), serverNowMs),
-      );
-      if (mutations.length === 0) return;
-      await this.loadMonthsOfMutations(mutations);
-      await this.queue.append(mutations);
-      await this.publishWithLatestTests();
+  commit(buildEdits: BuildEdits): Promise<void> {
+    return this.runAndPublish(() => this.enqueueEdits(buildEdits));
+  }
+
+  /** Stores the rows, then the cursor, then the queue, so a crash only repeats work. */
+  applySyncResponse(response: SyncResponse): Promise<void> {
+    const receivedAt = this.options.getNow();
+    return this.runAndPublish(async () => {
+      await this.table.applyChanges(response.changes);
+      await this.pullState.applyResponse(response, receivedAt);
+      await this.queue.applyResponse(response);
+      if (!response.hasMore) await this.enqueueEdits(() => []);
     });
   }
 
   discardRejected(recordId: string): Promise<void> {
-    return this.runExclusive(async () => {
+    return this.runAndPublish(async () => {
       await this.queue.discardRejected(recordId);
-      await this.publishWithLatestTests();
-    });
-  }
-
-  /** Stores the rows, then the cursor, then trims the queue. Returns the rejected count. */
-  async applySyncResponse({
-    results,
-    changes,
-    cursor,
-    hasMore,
-    serverTime,
-  }: SyncResponse): Promise<number> {
-    const serverOffsetMs = Date.parse(serverTime) - this.options.getNow().getTime();
-    await this.table.applyChanges(changes, new Set(this.queue.listMutations().map(getRecordId)));
-    await this.saveSyncState({
-      cursor,
-      serverOffsetMs,
-      hasCompletedFirstPull: this.syncState.hasCompletedFirstPull || !hasMore,
-    });
-    return this.runExclusive(async () => {
-      const rejectedCount = await this.queue.applyResults(results);
-      if (!hasMore) await this.queue.removeAcknowledged();
-      await this.publishWithLatestTests();
-      return rejectedCount;
+      await loadVisibleRecords(this.window, this.queue.listMutations());
     });
   }
 
   /** Adds the records of a tub from `startDate` on to the snapshot, or all without a date. */
-  async loadRecordsSince(tubId: string, startDate?: Date): Promise<void> {
-    await this.extendWindow(tubId, startDate ? getMonth(startDate.toISOString()) : '');
-    this.publish();
+  loadRecordsSince(tubId: string, startDate?: Date): Promise<void> {
+    return this.runAndPublish(() => this.window.includeRecordsSince(tubId, startDate));
   }
 
   /** Adds the next few older months of a tub to the snapshot. */
-  async loadOlderRecords(tubId: string): Promise<void> {
-    const olderMonths = this.table
-      .listMonths(tubId)
-      .filter((month) => month < this.getStartMonth(tubId));
-    await this.extendWindow(tubId, olderMonths[OLDER_MONTH_COUNT - 1] ?? '');
-    this.publish();
+  loadOlderRecords(tubId: string): Promise<void> {
+    return this.runAndPublish(() => this.window.includeOlderRecords(tubId));
   }
 
-  private getStartMonth(tubId: string): string {
-    return this.startMonthsByTubId.get(tubId) ?? this.initialStartMonth;
+  /** Resolves when every operation that has been started is finished. */
+  waitUntilIdle(): Promise<void> {
+    return this.runExclusive(async () => undefined);
   }
 
-  private async extendWindow(tubId: string, startMonth: string): Promise<void> {
-    if (startMonth >= this.getStartMonth(tubId)) return;
-    await this.table.loadMonths(tubId, startMonth);
-    // A concurrent call may have extended the window further during the load.
-    if (startMonth < this.getStartMonth(tubId)) this.startMonthsByTubId.set(tubId, startMonth);
+  /** The write comes last, so that no later step can report a stored edit as failed. */
+  private async enqueueEdits(buildEdits: BuildEdits): Promise<void> {
+    const snapshot = this.snapshotStore.getState();
+    const ownMutations = this.createMutations(buildEdits, snapshot);
+    const records = await loadVisibleRecords(this.window, [
+      ...this.queue.listMutations(),
+      ...ownMutations,
+    ]);
+    const mutations = [
+      ...ownMutations,
+      ...this.createMutations(this.options.buildDerivedEdits, { ...snapshot, ...records }),
+    ];
+    await this.queue.append(mutations);
+    this.table.markLocated(mutations.map(getRecordId));
   }
 
-  private async loadMonthsOfMutations(mutations: readonly Mutation[]): Promise<void> {
-    for (const mutation of mutations) {
-      if (mutation.operation === 'delete') continue;
-      const { scope, month } = getPartition(mutation);
-      await this.extendWindow(scope, month);
-    }
-  }
-
-  /** Publishes, then loads older months until each tub that has a test shows its latest one. */
-  private async publishWithLatestTests(): Promise<void> {
-    this.publish();
-    const incompleteTub = Object.entries(this.snapshot.recordsByTubId).find(
-      ([, records]) => records.tests.length === 0 && records.hasOlderRecords,
-    );
-    if (!incompleteTub) return;
-    await this.loadOlderRecords(incompleteTub[0]);
-    await this.publishWithLatestTests();
-  }
-
-  private async saveSyncState(next: SyncState): Promise<void> {
-    const { cursor, serverOffsetMs, hasCompletedFirstPull } = this.syncState;
-    const isUnchanged =
-      next.cursor === cursor &&
-      next.hasCompletedFirstPull === hasCompletedFirstPull &&
-      Math.abs(next.serverOffsetMs - serverOffsetMs) < CLOCK_TOLERANCE_MS;
-    if (isUnchanged) return;
-    await writeJson(this.options.storage, getUserKeys(this.options.userId).syncState, next);
-    this.syncState = next;
-  }
-
-  private buildNextSnapshot(previous?: Snapshot): Snapshot {
-    const { table, queue, syncState } = this;
-    const getStartMonth = (tubId: string): string => this.getStartMonth(tubId);
-    return buildSnapshot(
-      { table, queue, getStartMonth, hasCompletedFirstPull: syncState.hasCompletedFirstPull },
-      previous,
+  private createMutations(buildEdits: BuildEdits, snapshot: Snapshot): Mutation[] {
+    const serverNowMs = this.pullState.estimateServerTimeMs(this.options.getNow());
+    return buildEdits(snapshot).map((edit) =>
+      createMutation(edit, snapshot, this.options.createId(), serverNowMs),
     );
   }
 
-  private publish(): void {
-    this.snapshot = this.buildNextSnapshot(this.snapshot);
-    this.listeners.forEach((listener) => listener(this.snapshot));
+  /** Publishes after a failure too, because the steps before it have taken effect. */
+  private runAndPublish(operation: () => Promise<void>): Promise<void> {
+    return this.runExclusive(() =>
+      operation().finally(() =>
+        this.snapshotStore.setState((previous) => this.buildSnapshot(previous)),
+      ),
+    );
+  }
+
+  private buildSnapshot(previous: Snapshot | undefined): Snapshot {
+    const { window, queue, pullState } = this;
+    const rejectedEntries = listUnresolvedRejections(queue.listEntries());
+    return {
+      ...buildVisibleRecords(window, queue.listMutations(), previous),
+      pendingCount: new Set(queue.listPending().map((entry) => entry.commitSequence)).size,
+      rejectedEntries: reuseIfEqual(rejectedEntries, previous?.rejectedEntries),
+      hasCompletedFirstPull: pullState.getLastSyncedAt() !== undefined,
+    };
   }
 }

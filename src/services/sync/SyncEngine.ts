@@ -1,7 +1,6 @@
 import type { AccountApi } from '@/services/api/accountApi';
 import { ApiError } from '@/services/api/ApiError';
 import type { Replica } from './Replica';
-import type { SyncResponse } from './types';
 
 const MAX_BATCH_SIZE = 200;
 const FIRST_RETRY_DELAY_MS = 2_000;
@@ -13,16 +12,14 @@ export interface SyncEngineOptions {
   userId: string;
   replica: Replica;
   api: Pick<AccountApi, 'sync'>;
-  onPhaseChange: (phase: SyncPhase, error?: unknown) => void;
-  onRejected: (rejectedCount: number) => void;
-  /** Runs when the replica holds everything the server has. Its edits are sent in the same run. */
-  onPullComplete: () => Promise<void>;
+  onStart: () => void;
+  onSuccess: () => void;
+  onFailure: (error: unknown) => void;
 }
 
 /** Pushes the queue and pulls changes, with one request in flight and backoff after a failure. */
 export class SyncEngine {
   private activeRun: Promise<void> | undefined;
-  private activeWrite: Promise<unknown> = Promise.resolve();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private isRunRequested = false;
   private isStopped = false;
@@ -40,16 +37,15 @@ export class SyncEngine {
     return this.activeRun;
   }
 
-  /** Resolves once the engine can no longer write to storage. A later response is discarded. */
-  async stop(): Promise<void> {
+  /** A response that arrives after this call is discarded. */
+  stop(): void {
     this.isStopped = true;
     clearTimeout(this.retryTimer);
-    await Promise.allSettled([this.activeWrite]);
   }
 
   private async runUntilSettled(): Promise<void> {
-    const { onPhaseChange } = this.options;
-    onPhaseChange('syncing');
+    const { onStart, onSuccess, onFailure } = this.options;
+    onStart();
     try {
       do {
         this.isRunRequested = false;
@@ -58,10 +54,10 @@ export class SyncEngine {
       } while (this.isRunRequested && !this.isStopped);
       this.failureCount = 0;
       this.batchSize = MAX_BATCH_SIZE;
-      onPhaseChange('idle');
+      onSuccess();
     } catch (error) {
       this.scheduleRetry();
-      onPhaseChange('failed', error);
+      onFailure(error);
     } finally {
       this.activeRun = undefined;
     }
@@ -72,10 +68,9 @@ export class SyncEngine {
     const { userId, replica, api } = this.options;
     const mutations = replica.listPendingMutations().slice(0, this.batchSize);
     try {
-      const response = await api.sync({ userId, cursor: replica.getCursor(), mutations });
+      const response = await api.sync({ userId, cursor: replica.pullState.getCursor(), mutations });
       if (this.isStopped) return false;
-      this.activeWrite = this.storeResponse(response);
-      await this.activeWrite;
+      await replica.applySyncResponse(response);
       return response.hasMore || replica.listPendingMutations().length > 0;
     } catch (error) {
       const isBatchTooLarge =
@@ -86,15 +81,10 @@ export class SyncEngine {
     }
   }
 
-  private async storeResponse(response: SyncResponse): Promise<void> {
-    const { replica, onRejected, onPullComplete } = this.options;
-    const rejectedCount = await replica.applySyncResponse(response);
-    if (rejectedCount > 0) onRejected(rejectedCount);
-    if (!response.hasMore) await onPullComplete();
-  }
-
   private scheduleRetry(): void {
     if (this.isStopped) return;
+    // A reconnection during the failed request must not wait out a long backoff.
+    if (this.isRunRequested) this.failureCount = 0;
     const maxDelayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
     this.failureCount += 1;
     this.retryTimer = setTimeout(() => this.requestSync(), maxDelayMs * (0.5 + Math.random() / 2));

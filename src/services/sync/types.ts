@@ -41,11 +41,19 @@ export type Edit =
       [Name in Entity]: { operation: 'upsert'; entity: Name; record: Draft<RecordByEntity[Name]> };
     }[Entity];
 
+export type BuildEdits = (snapshot: Snapshot) => Edit[];
+
+export interface Rejection extends Partial<ApiSchemas['ErrorDetail']> {
+  status: number;
+}
+
 export interface QueueEntry {
   sequence: number;
+  /** The `sequence` of the first entry of the same commit. */
+  commitSequence: number;
   mutation: Mutation;
   /** Present when the server refused the mutation. */
-  rejection?: ApiSchemas['ErrorDetail'];
+  rejection?: Rejection;
 }
 
 /** The loaded records of one tub. Tests, plans and doses are sorted newest first. */
@@ -60,12 +68,18 @@ export interface TubRecords {
   hasOlderRecords: boolean;
 }
 
-/** What the screens read: the server's records with the queued edits on top. */
-export interface Snapshot {
+/** The server's records with the queued edits on top. */
+export interface VisibleRecords {
   settings: Settings | undefined;
   tubs: readonly Tub[];
   recordsByTubId: Readonly<Record<string, TubRecords>>;
+}
+
+/** What the screens read. */
+export interface Snapshot extends VisibleRecords {
+  /** The number of commits that are waiting to be sent. A test and its plan count once. */
   pendingCount: number;
+  /** One entry for each record that the owner must correct or discard. */
   rejectedEntries: readonly QueueEntry[];
   hasCompletedFirstPull: boolean;
 }

@@ -11,13 +11,18 @@ export function setActiveTub(account: Account, tubId: string): Promise<void> {
   return account.deviceStore.saveState(() => ({ activeTubId: tubId }));
 }
 
+/** The tub is stored by now. Reporting a failed save here would invite a duplicate. */
+async function activateSavedTub(account: Account, tubId: string): Promise<void> {
+  await Promise.allSettled([setActiveTub(account, tubId)]);
+}
+
 /** Creates the tub and makes it the active one. */
 export async function createTub(account: Account, fields: TubFields): Promise<void> {
   const id = account.createId();
   await account.commit(() => [
     createUpsert('tubs', { ...fields, id, createdAt: account.getNow().toISOString() }),
   ]);
-  await setActiveTub(account, id);
+  await activateSavedTub(account, id);
 }
 
 /** The unit in which the owner gave the first volume becomes the unit of the account. */
@@ -64,7 +69,7 @@ export async function updateAndActivateTub(
   changes: Partial<TubFields>,
 ): Promise<void> {
   await updateTub(account, tubId, changes);
-  await setActiveTub(account, tubId);
+  await activateSavedTub(account, tubId);
 }
 
 export function deleteTub(account: Account, tubId: string): Promise<void> {

@@ -1,16 +1,8 @@
-import { shallow } from 'zustand/shallow';
-import type { MutationQueue } from './MutationQueue';
 import { overlayMutations } from './overlayMutations';
 import { ACCOUNT_SCOPE, getPartition } from './partitions';
-import type { RecordTable } from './RecordTable';
-import type { Entity, RecordByEntity, Snapshot, TubRecords } from './types';
-
-interface SnapshotSources {
-  table: RecordTable;
-  queue: MutationQueue;
-  getStartMonth: (tubId: string) => string;
-  hasCompletedFirstPull: boolean;
-}
+import type { RecordWindow } from './RecordWindow';
+import { reuseIfEqual } from './reuseIfEqual';
+import type { Entity, Mutation, RecordByEntity, TubRecords, VisibleRecords } from './types';
 
 /** Breaks ties by id, so that every device agrees on the newest record. */
 function sortNewestFirst<Sorted extends { id: string }>(
@@ -24,14 +16,12 @@ function sortNewestFirst<Sorted extends { id: string }>(
   });
 }
 
-/** Keeps the identity of an unchanged value, so that its subscribers do not re-render. */
-function reuseIfEqual<Value>(next: Value, previous: Value | undefined): Value {
-  return previous !== undefined && shallow(previous, next) ? previous : next;
-}
-
-export function buildSnapshot(sources: SnapshotSources, previous: Snapshot | undefined): Snapshot {
-  const { table, queue, getStartMonth, hasCompletedFirstPull } = sources;
-  const mutations = queue.listMutations();
+/** Returns the records in `window` with `mutations` applied on top. */
+export function buildVisibleRecords(
+  window: RecordWindow,
+  mutations: readonly Mutation[],
+  previous?: VisibleRecords,
+): VisibleRecords {
   const deletedIds = new Set(
     mutations.flatMap((mutation) => (mutation.operation === 'delete' ? mutation.id : [])),
   );
@@ -40,12 +30,7 @@ export function buildSnapshot(sources: SnapshotSources, previous: Snapshot | und
     const scopeMutations = mutations.filter(
       (mutation) => mutation.operation === 'upsert' && getPartition(mutation).scope === scope,
     );
-    return overlayMutations(
-      entity,
-      table.listRecords(scope, entity, getStartMonth(scope)),
-      scopeMutations,
-      deletedIds,
-    );
+    return overlayMutations(entity, window.listRecords(scope, entity), scopeMutations, deletedIds);
   }
 
   function buildTubRecords(tubId: string): TubRecords {
@@ -59,7 +44,7 @@ export function buildSnapshot(sources: SnapshotSources, previous: Snapshot | und
       doses: reuseIfEqual(doses, earlier?.doses),
       steps: reuseIfEqual(listRecords(tubId, 'steps'), earlier?.steps),
       completions: reuseIfEqual(listRecords(tubId, 'completions'), earlier?.completions),
-      hasOlderRecords: table.listMonths(tubId).some((month) => month < getStartMonth(tubId)),
+      hasOlderRecords: window.hasOlderRecords(tubId),
     };
     return reuseIfEqual(records, earlier);
   }
@@ -72,8 +57,21 @@ export function buildSnapshot(sources: SnapshotSources, previous: Snapshot | und
     settings: listRecords(ACCOUNT_SCOPE, 'settings')[0],
     tubs: reuseIfEqual(tubs, previous?.tubs),
     recordsByTubId: Object.fromEntries(tubs.map((tub) => [tub.id, buildTubRecords(tub.id)])),
-    pendingCount: queue.listPending().length,
-    rejectedEntries: reuseIfEqual(queue.listRejected(), previous?.rejectedEntries),
-    hasCompletedFirstPull,
   };
+}
+
+/** Widens `window` to each mutation and to the latest test of each tub, then builds the records. */
+export async function loadVisibleRecords(
+  window: RecordWindow,
+  mutations: readonly Mutation[],
+): Promise<VisibleRecords> {
+  await window.includeMutations(mutations);
+  const records = buildVisibleRecords(window, mutations);
+  const [incompleteTubId] =
+    Object.entries(records.recordsByTubId).find(
+      ([, { tests, hasOlderRecords }]) => tests.length === 0 && hasOlderRecords,
+    ) ?? [];
+  if (!incompleteTubId) return records;
+  await window.includeOlderRecords(incompleteTubId);
+  return loadVisibleRecords(window, mutations);
 }
