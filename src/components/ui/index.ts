@@ -1,4 +1,5 @@
 export { AccentCard } from './AccentCard';
+export { AccentCardHeader } from './AccentCardHeader';
 export { AppText, type TextColor } from './AppText';
 export { Badge } from './Badge';
 export { Button } from './Button';

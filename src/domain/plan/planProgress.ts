@@ -1,9 +1,10 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { findProduct, isProductForSanitizer, type Catalogue } from '@/domain/content/catalogue';
 import { deriveId } from '@/domain/deriveId';
-import { TEST_VALIDITY_HOURS } from '@/domain/readings/limits';
+import { MIN_SAFE_SANITIZER_PPM, TEST_VALIDITY_HOURS } from '@/domain/readings/limits';
+import { isSanitizerParameter } from '@/domain/readings/parameters';
 import type { PlanStep, Tub, WaterTest } from '@/domain/types';
-import { differenceInHours } from 'date-fns/differenceInHours';
 
 export interface Wait {
   start: Date;
@@ -28,6 +29,13 @@ export function isTickable(step: PlanStep): boolean {
 
 export function listRemainingSteps(planSteps: readonly PlanStep[]): PlanStep[] {
   return planSteps.filter((step) => isTickable(step) && !step.done);
+}
+
+/** True for the dose that lifts an unsafe sanitizer level, which may be done out of order. */
+export function isUrgentStep({ parameter, fromValue }: PlanStep): boolean {
+  return (
+    isSanitizerParameter(parameter) && fromValue !== undefined && fromValue < MIN_SAFE_SANITIZER_PPM
+  );
 }
 
 /** Returns the steps that add the same product as `step`, itself included. */

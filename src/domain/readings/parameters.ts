@@ -33,6 +33,10 @@ export function getSanitizerParameter(sanitizer: Sanitizer): 'freeChlorine' | 'b
   return sanitizer === 'chlorine' ? 'freeChlorine' : 'bromine';
 }
 
+export function isSanitizerParameter(parameter: Parameter | undefined): boolean {
+  return parameter === 'freeChlorine' || parameter === 'bromine';
+}
+
 /** Returns the parameters that apply to a tub with this sanitizer, in display order. */
 export function listParameters(sanitizer: Sanitizer): Parameter[] {
   const excluded: Parameter[] =

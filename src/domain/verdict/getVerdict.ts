@@ -25,14 +25,6 @@ export interface Verdict {
   wait?: Wait;
 }
 
-export const VERDICT_LABELS: Record<Verdict['answer'], string> = {
-  stayOut: 'Stay out',
-  wait: 'Wait',
-  testFirst: 'Test first',
-  notYet: 'Not yet',
-  goodToGo: 'Good to go',
-};
-
 export interface VerdictInput {
   tub: Tub;
   /** Sorted newest first. */

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ListGroup, ListRow } from '@/components/ui';
+
+export function StarterGuides(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ListGroup>
+      <ListRow
+        icon="water-outline"
+        title="New tub? Start with the first fill"
+        subtitle="From empty to ready, step by step"
+        onPress={() => navigation.navigate('Guide', { guideId: 'first-fill' })}
+      />
+      <ListRow
+        icon="school-outline"
+        title="Learn the water basics"
+        subtitle="How to read a strip, and what it means"
+        onPress={() => navigation.navigate('Guide', { guideId: 'water-basics' })}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,61 @@
+import type { DoseWarning } from '@/domain/doses/doseGuards';
+import { findStepDose } from '@/domain/plan/describeStep';
+import { getPlanDoseId, isUrgentStep, listSplitSteps } from '@/domain/plan/planProgress';
+import type { PlanStep } from '@/domain/types';
+import { awaitSave } from '@/services/feedback/toast';
+import { createTickEdit, tickStep, untickStep } from '@/stores/actions/planActions';
+import { useAccount, useContent } from './useAccount';
+import { useConfirmDose } from './useConfirmDose';
+import type { PlanDetails } from './usePlanDetails';
+
+interface PlanStepToggle {
+  listStepWarnings: (step: PlanStep) => DoseWarning[];
+  /** Resolves to true when the step was ticked. */
+  toggleStep: (step: PlanStep) => Promise<boolean>;
+}
+
+export function usePlanStepToggle({
+  steps,
+  remainingSteps,
+  outdatedReason,
+}: PlanDetails): PlanStepToggle {
+  const account = useAccount();
+  const content = useContent();
+  const { listWarnings, confirmDose } = useConfirmDose();
+
+  function listSplitDoseIds(step: PlanStep): string[] {
+    return listSplitSteps(step, steps).map(({ id }) => getPlanDoseId(id));
+  }
+
+  function listPlanWarnings(step: PlanStep): string[] {
+    if (outdatedReason) return [`${outdatedReason} Retest first.`];
+    const [nextStep] = remainingSteps;
+    const isInOrder = !nextStep || nextStep.productId === step.productId || isUrgentStep(step);
+    return isInOrder
+      ? []
+      : [`"${nextStep.title}" comes first. Each step works best after the one before it.`];
+  }
+
+  return {
+    listStepWarnings(step) {
+      const dose = findStepDose(step, content);
+      return dose ? listWarnings(dose.product, listSplitDoseIds(step)) : [];
+    },
+    async toggleStep(step) {
+      if (step.done) {
+        await awaitSave(untickStep(account, step));
+        return false;
+      }
+      const dose = findStepDose(step, content);
+      if (!dose) return awaitSave(tickStep(account, step));
+      return confirmDose(
+        { id: getPlanDoseId(step.id), ...dose, source: 'plan', waitMinutes: step.waitMinutes },
+        {
+          splitDoseIds: listSplitDoseIds(step),
+          extraWarnings: listPlanWarnings(step),
+          buildRelatedEdits: () => [createTickEdit(step, account.getNow())],
+        },
+      );
+    },
+  };
+}
