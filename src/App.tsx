@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { ErrorBoundary } from '@/components/errors/ErrorBoundary';
 import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
 import { ICON_FONT_ASSETS } from '@/components/ui/Icon';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -51,7 +52,9 @@ export function App({ services, onReady }: AppProps): ReactElement {
           <RuntimeContext value={runtime}>
             <ThemeContext value={theme}>
               <StatusBar style="auto" />
-              <ConfirmProvider>{isReady && <RootNavigator />}</ConfirmProvider>
+              <ConfirmProvider>
+                <ErrorBoundary>{isReady && <RootNavigator />}</ErrorBoundary>
+              </ConfirmProvider>
               <ToastHost />
             </ThemeContext>
           </RuntimeContext>

@@ -1,10 +1,35 @@
 import type { ReactElement } from 'react';
-import { Page, TabHeader } from '@/components/ui';
+import { SignOutLink } from '@/components/sync/SignOutLink';
+import { Screen, Skeleton, StateView, TabHeader } from '@/components/ui';
+import { useAccount, useSyncStatus } from '@/hooks/useAccount';
+import { describeRequestFailure } from '@/services/api/describeRequestFailure';
+
+/** The cards of the Dashboard. */
+const SKELETON_HEIGHTS = [180, 240, 76];
 
 export function FirstPullScreen(): ReactElement {
+  const account = useAccount();
+  const error = useSyncStatus((status) => status.error);
+  const isSyncing = useSyncStatus((status) => status.phase === 'syncing');
+
+  if (error === undefined) {
+    return (
+      <Screen header={<TabHeader title="Evenwater" subtitle="Getting your records" />}>
+        <Skeleton label="Getting your records" heights={SKELETON_HEIGHTS} />
+      </Screen>
+    );
+  }
+
+  const { title, message } = describeRequestFailure(error);
   return (
-    <Page>
-      <TabHeader title="FirstPull" />
-    </Page>
+    <Screen header={<TabHeader title="Evenwater" subtitle={account.user.email} />}>
+      <StateView
+        icon="cloud-offline-outline"
+        title={title}
+        message={`This phone needs to download your records once. ${message}`}
+        action={{ label: 'Try again', onPress: account.refresh, isLoading: isSyncing }}
+      />
+      <SignOutLink />
+    </Screen>
   );
 }
