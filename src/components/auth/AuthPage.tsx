@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppText, Button, Column, Footer, Notice, Screen, StackHeader } from '@/components/ui';
 import { SPACING } from '@/theme/metrics';
 import type { AuthSubmission } from './useAuthSubmit';
@@ -14,7 +15,10 @@ interface AuthPageProps {
   children: ReactNode;
 }
 
-/** The failure notice sits in the footer, where it is visible at any scroll position. */
+/**
+ * The failure notice sits in the footer, where it is visible at any scroll position. It is hidden
+ * while the keyboard is open, so that it cannot cover the focused field.
+ */
 export function AuthPage({
   title,
   headline,
@@ -24,12 +28,15 @@ export function AuthPage({
   onBack,
   children,
 }: AuthPageProps): ReactElement {
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <Screen
       header={<StackHeader title={title} onBack={onBack} />}
       footer={
         <Footer>
-          {failure && <Notice tone="red" title={failure.title} message={failure.message} />}
+          {failure && !isKeyboardVisible && (
+            <Notice tone="red" title={failure.title} message={failure.message} />
+          )}
           <Button
             label={failure?.canRetry ? 'Try again' : submitLabel}
             isLoading={isPending}

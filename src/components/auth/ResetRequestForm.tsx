@@ -29,7 +29,7 @@ export function ResetRequestForm({
   return (
     <AuthPage
       title="Reset password"
-      headline="Let's get you back in."
+      headline="Locked out?"
       introduction={`We'll email you a ${RESET_CODE_LENGTH}-digit code, so you can choose a new password.`}
       submitLabel="Send code"
       submission={submission}
