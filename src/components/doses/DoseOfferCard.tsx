@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccentCard, AppText, Badge, Button, Column, Row } from '@/components/ui';
+import { AccentCard, AccentCardHeader, AppText, Badge, Button, Column } from '@/components/ui';
 import type { Dose } from '@/domain/doses/doseAmount';
 import type { Units } from '@/domain/types';
 import { DoseFigure } from './DoseFigure';
@@ -26,12 +26,7 @@ export function DoseOfferCard({
 }: DoseOfferCardProps): ReactElement {
   return (
     <AccentCard testID={testID}>
-      <Row justify="space-between" wrap>
-        <AppText variant="overline" color="onAccentSecondary">
-          {caption}
-        </AppText>
-        <Badge variant="onAccent" label={badgeLabel} />
-      </Row>
+      <AccentCardHeader caption={caption} badge={<Badge variant="onAccent" label={badgeLabel} />} />
       <Column aria-live="polite">
         <AppText variant="display22" color="onAccent" role="heading">
           {dose.product.name}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { InstructionStepCard } from '@/components/doses/InstructionStepCard';
 import {
   AccentCard,
+  AccentCardHeader,
   AppText,
   Badge,
   Button,
@@ -11,7 +12,6 @@ import {
   ListRow,
   Notice,
   ProgressRing,
-  Row,
   Screen,
   SectionCaption,
   StackHeader,
@@ -60,14 +60,14 @@ export function ProblemOutcome({ problem, outcome }: ProblemOutcomeProps): React
       }
     >
       <AccentCard testID="problem-outcome">
-        <Row justify="space-between" wrap>
-          <AppText variant="overline" color="onAccentSecondary">
-            The likely cause
-          </AppText>
-          {outcome.stayOut && (
-            <Badge variant="onAccent" tone="red" icon="hand-left" label="Stay out for now" />
-          )}
-        </Row>
+        <AccentCardHeader
+          caption="The likely cause"
+          badge={
+            outcome.stayOut && (
+              <Badge variant="onAccent" tone="red" icon="hand-left" label="Stay out for now" />
+            )
+          }
+        />
         <AppText variant="display26" color="onAccent" role="heading">
           {tailorText(outcome.title, context)}
         </AppText>

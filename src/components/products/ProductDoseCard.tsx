@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { DoseFigure } from '@/components/doses/DoseFigure';
-import { AccentCard, AppText, Badge, Button, Row } from '@/components/ui';
+import { AccentCard, AccentCardHeader, AppText, Badge, Button } from '@/components/ui';
 import { calculateAmount } from '@/domain/doses/doseAmount';
 import { describeDosedWater, describeEffect } from '@/domain/products/describeDose';
 import type { Product, Tub, Units } from '@/domain/types';
@@ -22,12 +22,10 @@ export function ProductDoseCard({
   const effect = describeEffect(dose, tub);
   return (
     <AccentCard testID="product-dose">
-      <Row justify="space-between" wrap>
-        <AppText variant="overline" color="onAccentSecondary">
-          Your dose
-        </AppText>
-        <Badge variant="onAccent" label={describeDosedWater(product, tub, units)} />
-      </Row>
+      <AccentCardHeader
+        caption="Your dose"
+        badge={<Badge variant="onAccent" label={describeDosedWater(product, tub, units)} />}
+      />
       <DoseFigure dose={dose} units={units} />
       {effect && (
         <AppText variant="bodyMedium" color="onAccent">
