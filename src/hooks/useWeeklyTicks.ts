@@ -39,9 +39,13 @@ export function useWeeklyTicks(weekStart: string): WeeklyTicks {
       return awaitSave(withdrawDose(account, { id: doseId, tubId: tub.id }, () => [untick]));
     }
     if (!step.dose) return awaitSave(completeTasks(account, { tub, tasks: [step] }));
+    // The dose guards already warn about a recent dose or shock.
+    const extraWarnings = step.holds
+      .filter((hold) => hold.rule === 'sanitizerHigh')
+      .map((hold) => hold.message);
     return confirmDose(
       { ...step.dose, id: doseId, source: 'weekly' },
-      { hold: step.hold, buildRelatedEdits: () => [buildCompletionEdit(key, account.getNow())] },
+      { extraWarnings, buildRelatedEdits: () => [buildCompletionEdit(key, account.getNow())] },
     );
   }
 

@@ -17,12 +17,18 @@ interface CareStepCardProps {
 /** A step of the care system that adds a product. */
 export function CareStepCard({ step, units, warnings, onToggle }: CareStepCardProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { dose, hold } = step;
-  const notice = hold ? (
-    <Notice tone="amber" icon="pause-circle" title="On hold" message={hold.message} />
-  ) : (
-    warnings.length > 0 && <DoseWarnings warnings={warnings} />
-  );
+  const { dose, holds } = step;
+  const notice =
+    holds.length > 0 ? (
+      <Notice
+        tone="amber"
+        icon="pause-circle"
+        title="On hold"
+        message={holds.map((hold) => hold.message).join(' ')}
+      />
+    ) : (
+      warnings.length > 0 && <DoseWarnings warnings={warnings} />
+    );
   return (
     <TaskCard
       testID={`task-${step.id}`}

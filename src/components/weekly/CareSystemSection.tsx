@@ -28,7 +28,9 @@ export function CareSystemSection({ steps, onToggle }: CareSystemSectionProps): 
     planSteps: useTubRecords('steps'),
     now: useNow(),
   });
-  const nextDoseStep = steps.find((step) => step.dose && !step.completedAt && !step.hold);
+  const nextDoseStep = steps.find(
+    (step) => step.dose && !step.completedAt && step.holds.length === 0,
+  );
 
   function listStepWarnings(step: WeeklyCareStep): DoseWarning[] {
     if (!step.dose || step.completedAt) return [];
@@ -72,7 +74,7 @@ export function CareSystemSection({ steps, onToggle }: CareSystemSectionProps): 
           />
         ),
       )}
-      {steps.some((step) => step.hold) && (
+      {steps.some((step) => step.holds.length > 0) && (
         <Notice
           isPlain
           message="A step on hold is left out of this week's count until the hold ends."

@@ -25,7 +25,6 @@ export interface DoseWarning {
     | 'secondShock'
     | 'addedRecently'
     | 'waitInProgress'
-    | 'sanitizerHigh'
     | 'sanitizerVeryHigh'
     | 'bleachedZero'
     | 'falseCombinedChlorine';

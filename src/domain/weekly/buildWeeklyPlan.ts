@@ -3,7 +3,7 @@ import { tailorText } from '@/domain/content/tailoring';
 import { calculateAmount } from '@/domain/doses/doseAmount';
 import type { CareStep } from '@/domain/types';
 import { findCompletedAt, getWeeklyDoseId } from './completions';
-import { findHold } from './holds';
+import { listHolds } from './holds';
 import type { WeeklyCareStep, WeeklyPlan, WeeklyPlanInput } from './types';
 import { listWeeklyTasks } from './weeklyTasks';
 import { getWeekStart } from './weeks';
@@ -14,6 +14,7 @@ function buildCareStep(careStep: CareStep, input: WeeklyPlanInput): WeeklyCareSt
     ...careStep,
     summary: tailorText(careStep.summary, input),
     steps: careStep.steps.map((text) => tailorText(text, input)),
+    holds: [],
   };
   const completedAt = findCompletedAt(completions, step.id, weekStart);
   const product = findProduct(content, step.productId);
@@ -29,7 +30,7 @@ function buildCareStep(careStep: CareStep, input: WeeklyPlanInput): WeeklyCareSt
   return {
     ...step,
     dose: { product, amount: calculateAmount(product, tub) },
-    hold: findHold(step.holdRules, product, input),
+    holds: listHolds(step.holdRules, product, input),
   };
 }
 
@@ -44,7 +45,7 @@ export function buildWeeklyPlan(input: WeeklyPlanInput): WeeklyPlan {
     .map((step, index) => buildCareStep({ ...step, title: `${index + 1} · ${step.title}` }, input));
   const tasks = listWeeklyTasks(input);
   const items = [...careSteps, ...tasks];
-  const heldCount = careSteps.filter((step) => step.hold).length;
+  const heldCount = careSteps.filter((step) => step.holds.length > 0).length;
   return {
     careSteps,
     tasks,

@@ -1,6 +1,5 @@
 import type { TailoringContext } from '@/domain/content/tailoring';
 import type { Dose } from '@/domain/doses/doseAmount';
-import type { DoseWarning } from '@/domain/doses/doseGuards';
 import type { DueDate } from '@/domain/tubs/dueDates';
 import type {
   CareStep,
@@ -21,12 +20,18 @@ export interface WeeklyPlanInput extends TailoringContext {
   now: Date;
 }
 
+/** The reason that the dose of a care step should not be added now. */
+export interface Hold {
+  rule: CareStep['holdRules'][number];
+  message: string;
+}
+
 export interface WeeklyCareStep extends CareStep {
   completedAt?: string;
   /** The logged dose once the step is done. Absent for an earlier week's step that was not done. */
   dose?: Dose;
-  /** The reason that the dose should not be added now. */
-  hold?: DoseWarning;
+  /** Empty unless the step is on hold. */
+  holds: Hold[];
 }
 
 export interface WeeklyTask extends CareTask {
