@@ -25,7 +25,7 @@ function ReadingValue({ reading }: Pick<SummaryCell, 'reading'>): ReactElement {
 export function ReadingSummary({ cells }: { cells: readonly SummaryCell[] }): ReactElement {
   const styles = useStyles();
   return (
-    <Row wrap align="stretch" style={styles.cells}>
+    <Row wrap gap="xs" align="stretch">
       {cells.map(({ parameter, reading }) => {
         const isWide = parameter === 'combinedChlorine';
         return (
@@ -42,11 +42,12 @@ export function ReadingSummary({ cells }: { cells: readonly SummaryCell[] }): Re
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  cells: { gap: 6 },
   cell: {
     flexGrow: 1,
-    minWidth: '21%',
-    padding: SPACING.sm,
+    // Four cells fit in one row on a 320-point screen, and wrap under large text.
+    minWidth: '20%',
+    paddingHorizontal: 7,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.sm,
     backgroundColor: theme.raised,
   },

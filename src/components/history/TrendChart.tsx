@@ -44,7 +44,7 @@ export function TrendChart({
     findNearestPoint(plottedPoints, endMs);
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <TrendReadout point={selectedPoint} range={range} now={now} />
       <ScrubArea
         accessible

@@ -10,7 +10,7 @@ import { useTheme } from '@/theme/useTheme';
 import { TrendChart } from './TrendChart';
 
 /** The height of a TrendChart at the default text size. */
-const CONTENT_MIN_HEIGHT = 260;
+const CONTENT_MIN_HEIGHT = 268;
 
 const PERIOD_CHOICES = Object.entries(TREND_PERIODS).map(([value, { label }]) => ({
   value: value as TrendPeriod,
@@ -27,11 +27,12 @@ function TrendContent({ trend, now }: TrendSectionProps): ReactElement {
   const { points, range, period, refillTimes, isLoading } = trend;
   if (isLoading) return <ActivityIndicator aria-label="Loading the chart" color={secondaryText} />;
   if (points.length === 0) {
+    const advice = period === 'all' ? 'Include it in your next test.' : 'Try a longer time range.';
     return (
       <StateView
         icon="analytics-outline"
         title="Nothing to chart"
-        message={`${PARAMETER_LABELS[range.parameter]} hasn't been tested ${TREND_PERIODS[period].phrase}. Include it in your next test.`}
+        message={`${PARAMETER_LABELS[range.parameter]} hasn't been tested ${TREND_PERIODS[period].phrase}. ${advice}`}
       />
     );
   }
@@ -58,16 +59,19 @@ export function TrendSection({ trend, now }: TrendSectionProps): ReactElement {
         value={trend.range.parameter}
         onChange={trend.selectParameter}
       />
-      <Card>
+      <Card style={styles.card}>
         <Column justify="center" style={styles.content}>
           <TrendContent trend={trend} now={now} />
         </Column>
-        <ChoiceGroup
-          label="Time range"
-          choices={PERIOD_CHOICES}
-          value={trend.period}
-          onChange={trend.selectPeriod}
-        />
+        <Column align="center">
+          <ChoiceGroup
+            label="Time range"
+            variant="inline"
+            choices={PERIOD_CHOICES}
+            value={trend.period}
+            onChange={trend.selectPeriod}
+          />
+        </Column>
       </Card>
     </Column>
   );
@@ -75,5 +79,6 @@ export function TrendSection({ trend, now }: TrendSectionProps): ReactElement {
 
 const styles = StyleSheet.create({
   section: { paddingBottom: SPACING.sm },
+  card: { gap: SPACING.sm, paddingBottom: 10 },
   content: { minHeight: CONTENT_MIN_HEIGHT },
 });
