@@ -47,7 +47,7 @@ export function ActionPlanScreen({ navigation, route }: ScreenProps<'ActionPlan'
           title="Action plan"
           subtitle={
             hasSteps
-              ? `${testedText} · about ${formatDuration(sumWaitMinutes(tickableSteps))}`
+              ? `${testedText} · takes ${formatDuration(sumWaitMinutes(tickableSteps))}`
               : testedText
           }
           trailing={

@@ -70,7 +70,7 @@ export function NewTestScreen({ navigation, route }: ScreenProps<'NewTest'>): Re
       }
     >
       <AppText variant="small" color="secondary" style={styles.intro}>
-        Tap the number on your strip&apos;s chart, or type it. Skip any you didn&apos;t test.
+        Tap the number on your strip&apos;s chart, or type it.
       </AppText>
       <ReadingCards
         control={control}

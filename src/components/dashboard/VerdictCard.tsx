@@ -70,7 +70,7 @@ export function VerdictCard({
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACING.xs },
+  summary: { gap: SPACING.sm },
   headline: { flexShrink: 1, maxWidth: 230 },
   reason: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
 });

@@ -34,7 +34,7 @@ export function BalancedSummary({
           </AppText>
           <AppText variant="bodyMedium" color="onAccent" align="center">
             {isBalanced
-              ? 'Everything you tested is ideal. There is nothing to add.'
+              ? 'Nothing to add. All you tested is ideal.'
               : `Nothing to add yet. Test ${sanitizer} before anyone gets in.`}
           </AppText>
           {untestedText && (

@@ -3,6 +3,7 @@ import { CountdownRing } from '@/components/doses/CountdownRing';
 import { AccentCard, AppText, Button, Column, Row } from '@/components/ui';
 import { formatTimeInSentence } from '@/domain/format/dates';
 import type { Wait } from '@/domain/plan/planProgress';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useNow } from '@/hooks/useRuntime';
 
@@ -13,11 +14,12 @@ interface WaitCardProps {
 
 export function WaitCard({ wait, hasNextStep }: WaitCardProps): ReactElement {
   const endText = formatTimeInSentence(wait.end, useNow());
+  const isNarrow = useIsNarrow();
   const { permission, requestPermission } = useNotificationPermission();
   return (
     <AccentCard testID="wait-card">
       <Row gap="lg">
-        <CountdownRing wait={wait} size="large" />
+        <CountdownRing wait={wait} size={isNarrow ? 'small' : 'large'} />
         <Column fill gap="xs">
           <AppText variant="overline" color="onAccentSecondary">
             Let it work

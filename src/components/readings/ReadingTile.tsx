@@ -3,6 +3,7 @@ import { AppText, PressableScale, Quantity, Row } from '@/components/ui';
 import { formatReading } from '@/domain/format/numbers';
 import { LEVEL_LABELS, type AssessedReading } from '@/domain/readings/assessReading';
 import { PARAMETER_LABELS } from '@/domain/readings/parameters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 import { ReadingGauge } from './ReadingGauge';
@@ -15,6 +16,7 @@ interface ReadingTileProps {
 
 export function ReadingTile({ reading, onPress }: ReadingTileProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const { parameter, value, range, level } = reading;
   const valueText = formatReading(parameter, value);
   const label = `${PARAMETER_LABELS[parameter]} ${`${valueText} ${range.unit}`.trim()}, ${LEVEL_LABELS[level]}`;
@@ -23,7 +25,7 @@ export function ReadingTile({ reading, onPress }: ReadingTileProps): ReactElemen
       <AppText variant="small" color="secondary">
         {PARAMETER_LABELS[parameter]}
       </AppText>
-      <Row gap="xs" justify="space-between" wrap style={styles.value}>
+      <Row gap="xs" justify="space-between" wrap style={[styles.value, isNarrow && styles.stacked]}>
         <Quantity value={valueText} unit={range.unit} size="display26" />
         <StatusBadge reading={reading} variant="plain" />
       </Row>
@@ -42,5 +44,6 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: RADIUS.md,
     backgroundColor: theme.raised,
   },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start', justifyContent: 'flex-start' },
   value: { flexGrow: 1, rowGap: 0, alignContent: 'flex-start' },
 }));

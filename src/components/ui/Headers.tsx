@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { MIN_TOUCH_SIZE, PAGE_MARGIN, SPACING } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -62,6 +63,7 @@ export function TabHeader({
   trailing,
   titleAction,
 }: TabHeaderProps): ReactElement {
+  const isNarrow = useIsNarrow();
   const titleBlock = (
     <>
       {subtitle && (
@@ -76,7 +78,7 @@ export function TabHeader({
       )}
       <Row gap="xs">
         <AppText
-          variant="display26"
+          variant={isNarrow ? 'display22' : 'display26'}
           role={titleAction ? undefined : 'heading'}
           numberOfLines={1}
           style={styles.title}

@@ -13,6 +13,7 @@ import {
   type WaterTestForm,
 } from '@/domain/readings/waterTestForm';
 import type { ParameterRange } from '@/domain/types';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { SPACING } from '@/theme/metrics';
 import { SWATCH_COLORS } from '@/theme/swatchColors';
 import { SwatchRow } from './SwatchRow';
@@ -44,11 +45,15 @@ export function ReadingCard({
   } = useController({ control, name, rules });
   const [isFocused, setIsFocused] = useState(false);
 
+  const isNarrow = useIsNarrow();
+
   const label = READING_FIELD_LABELS[name];
   const value = parseAcceptedReading(text, range);
   const error =
     isFocused && LONE_SEPARATOR_PATTERN.test(text) ? undefined : fieldState.error?.message;
   const reading = value === undefined || error ? undefined : assessValue(value);
+  const hintText =
+    previousValue === undefined || reading ? hint : `${hint} · last ${formatNumber(previousValue)}`;
 
   function showParsedValue(): void {
     setIsFocused(false);
@@ -59,14 +64,17 @@ export function ReadingCard({
     <Card testID={`reading-${name}`} style={styles.card}>
       <Row>
         <Column fill>
-          <Row justify="space-between" gap="xs" wrap>
-            <AppText variant="bodyStrong">{label}</AppText>
-            {reading && <StatusBadge reading={reading} />}
-          </Row>
-          <AppText variant="small" color="secondary">
-            {previousValue === undefined ? hint : `${hint} · last ${formatNumber(previousValue)}`}
-          </AppText>
+          <AppText variant="bodyStrong">{label}</AppText>
+          {/* In a narrow layout the status replaces the hint, so that the swatches never move. */}
+          {reading && isNarrow ? (
+            <StatusBadge reading={reading} variant="plain" />
+          ) : (
+            <AppText variant="small" color="secondary">
+              {hintText}
+            </AppText>
+          )}
         </Column>
+        {reading && !isNarrow && <StatusBadge reading={reading} />}
         <NumericField
           label={label}
           unit={range.unit}

@@ -27,7 +27,7 @@ function TotalChlorineCard({ control, content, previousReadings }: SharedProps):
       control={control}
       field="totalChlorine"
       range={range}
-      hint={`Ideal up to ${formatNumber(getRange(content, 'combinedChlorine').idealHigh)} above free`}
+      hint={`Ideal: free + 0–${formatNumber(getRange(content, 'combinedChlorine').idealHigh)}`}
       previousValue={previousReadings?.totalChlorine}
       assessValue={(totalChlorine) =>
         assessReading({ freeChlorine, totalChlorine }, 'combinedChlorine', content)
