@@ -4,13 +4,7 @@ import type {
   Notifications,
   NotificationTarget,
 } from '@/services/platform/types';
-
-/** Set this localStorage key to `denied` to see the denied state. */
-const PERMISSION_KEY = 'preview/notification-permission';
-const SCHEDULED_KEY = 'preview/notifications';
-
-/** Dispatch this CustomEvent on `window`, with a target as its detail, to simulate a tap. */
-const TAP_EVENT = 'preview/notification-tap';
+import { PERMISSION_KEY, SCHEDULED_KEY, TAP_EVENT } from './notificationNames';
 
 function readPermission(): NotificationPermission {
   return (localStorage.getItem(PERMISSION_KEY) ?? 'undetermined') as NotificationPermission;
