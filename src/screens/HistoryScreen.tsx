@@ -51,7 +51,7 @@ function TubHistory({ params }: TubHistoryProps): ReactElement {
         <StateView
           illustration={<Illustration name="test-strip" height={140} />}
           title="No tests yet"
-          message="Each test and dose that you log appears here, with a chart of how your water changes."
+          message="Your tests and doses appear here, with a chart of how the water changes."
           action={{ label: 'Log a water test', onPress: () => navigation.navigate('NewTest') }}
         />
       </Screen>

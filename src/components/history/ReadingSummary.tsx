@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { LEVEL_ICONS } from '@/components/readings/StatusBadge';
 import { AppText, Icon, Row } from '@/components/ui';
 import { formatReading } from '@/domain/format/numbers';
@@ -7,6 +7,9 @@ import type { SummaryCell } from '@/domain/history/testSummary';
 import { PARAMETER_LABELS, SHORT_PARAMETER_LABELS } from '@/domain/readings/parameters';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
+
+/** Four cells fit in one row of a 320-point screen at the default text size. */
+const MIN_CELL_WIDTH = 61;
 
 function ReadingValue({ reading }: Pick<SummaryCell, 'reading'>): ReactElement {
   return (
@@ -24,12 +27,13 @@ function ReadingValue({ reading }: Pick<SummaryCell, 'reading'>): ReactElement {
 /** The readings of a test as small tiles, with combined chlorine on a line of its own. */
 export function ReadingSummary({ cells }: { cells: readonly SummaryCell[] }): ReactElement {
   const styles = useStyles();
+  const flexBasis = MIN_CELL_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row wrap gap="xs" align="stretch">
       {cells.map(({ parameter, reading }) => {
         const isWide = parameter === 'combinedChlorine';
         return (
-          <View key={parameter} style={[styles.cell, isWide && styles.wideCell]}>
+          <View key={parameter} style={[styles.cell, isWide ? styles.wideCell : { flexBasis }]}>
             <AppText variant="caption" color="secondary">
               {(isWide ? PARAMETER_LABELS : SHORT_PARAMETER_LABELS)[parameter]}
             </AppText>
@@ -44,9 +48,7 @@ export function ReadingSummary({ cells }: { cells: readonly SummaryCell[] }): Re
 const useStyles = createThemedStyles((theme) => ({
   cell: {
     flexGrow: 1,
-    // Four cells fit in one row on a 320-point screen, and wrap under large text.
-    minWidth: '20%',
-    paddingHorizontal: 7,
+    paddingLeft: SPACING.sm,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.sm,
     backgroundColor: theme.raised,
@@ -56,6 +58,7 @@ const useStyles = createThemedStyles((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    paddingRight: SPACING.sm,
     paddingVertical: 6,
   },
   value: { gap: 2 },

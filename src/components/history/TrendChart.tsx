@@ -14,6 +14,9 @@ import { TrendReadout } from './TrendReadout';
 /** About one point for every two pixels of a phone's plot. */
 const MAX_PLOTTED_POINT_COUNT = 150;
 
+/** More refill marks than this would merge into one bar, so none is drawn. */
+const MAX_REFILL_MARK_COUNT = 30;
+
 interface TrendChartProps {
   /** Sorted oldest first, and not empty. */
   points: readonly TrendPoint[];
@@ -39,6 +42,8 @@ export function TrendChart({
   const layout = buildChartLayout(plottedPoints, range, now, width);
   const [startMs, endMs] = layout.timeDomain;
   const plottedRefillTimes = refillTimes.filter((time) => time.getTime() >= startMs);
+  const hasRefillMarks =
+    plottedRefillTimes.length > 0 && plottedRefillTimes.length <= MAX_REFILL_MARK_COUNT;
   const selectedPoint =
     plottedPoints.find((point) => point.testId === selectedTestId) ??
     findNearestPoint(plottedPoints, endMs);
@@ -59,13 +64,13 @@ export function TrendChart({
         {width > 0 && (
           <Svg width={width} height={CHART_HEIGHT}>
             <ChartAxes layout={layout} range={range} />
-            <RefillMarks layout={layout} refillTimes={plottedRefillTimes} />
+            {hasRefillMarks && <RefillMarks layout={layout} refillTimes={plottedRefillTimes} />}
             <TrendLine layout={layout} range={range} points={plottedPoints} />
             <ChartCursor layout={layout} range={range} point={selectedPoint} />
           </Svg>
         )}
       </ScrubArea>
-      <ChartLegend range={range} hasRefills={plottedRefillTimes.length > 0} />
+      <ChartLegend range={range} hasRefills={hasRefillMarks} />
     </Column>
   );
 }
