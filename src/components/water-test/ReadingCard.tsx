@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { StatusBadge } from '@/components/readings/StatusBadge';
 import { AppText, Card, Column, FieldError, NumericField, Row } from '@/components/ui';
 import { formatNumber } from '@/domain/format/numbers';
-import { parseNumberInput } from '@/domain/format/parseNumberInput';
+import { isLoneSeparator, parseNumberInput } from '@/domain/format/parseNumberInput';
 import type { AssessedReading } from '@/domain/readings/assessReading';
 import {
   parseAcceptedReading,
@@ -17,9 +17,6 @@ import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { SPACING } from '@/theme/metrics';
 import { SWATCH_COLORS } from '@/theme/swatchColors';
 import { SwatchRow } from './SwatchRow';
-
-/** The start of ".5", which is not yet a number. */
-const LONE_SEPARATOR_PATTERN = /^\s*[.,]$/;
 
 interface ReadingCardProps {
   control: Control<WaterTestForm>;
@@ -49,8 +46,7 @@ export function ReadingCard({
 
   const label = READING_FIELD_LABELS[name];
   const value = parseAcceptedReading(text, range);
-  const error =
-    isFocused && LONE_SEPARATOR_PATTERN.test(text) ? undefined : fieldState.error?.message;
+  const error = isFocused && isLoneSeparator(text) ? undefined : fieldState.error?.message;
   const reading = value === undefined || error ? undefined : assessValue(value);
   const hintText =
     previousValue === undefined || reading ? hint : `${hint} · last ${formatNumber(previousValue)}`;

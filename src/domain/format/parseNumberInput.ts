@@ -21,3 +21,8 @@ export function parseNumberInput(text: string): number | undefined {
   if (!decimal || !/\d/.test(trimmed)) return NaN;
   return roundDigitsToTenth(decimal[1] ?? '', decimal[2]);
 }
+
+/** True for the start of ".5", which is not yet a number and should show no error while typing. */
+export function isLoneSeparator(text: string): boolean {
+  return /^\s*[.,]$/.test(text);
+}
