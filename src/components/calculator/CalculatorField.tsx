@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { StatusBadge } from '@/components/readings/StatusBadge';
 import { AppText, Column, FieldError, NumericField, Row } from '@/components/ui';
 import type { CalculatorForm } from '@/domain/calculator/calculatorForm';
 import { formatReading } from '@/domain/format/numbers';
-import { parseNumberInput } from '@/domain/format/parseNumberInput';
+import { isLoneSeparator, parseNumberInput } from '@/domain/format/parseNumberInput';
 import { assessValue } from '@/domain/readings/assessReading';
 import { parseAcceptedReading } from '@/domain/readings/waterTestForm';
 import type { ParameterRange } from '@/domain/types';
@@ -27,16 +27,18 @@ export function CalculatorField({
   range,
 }: CalculatorFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  const [isFocused, setIsFocused] = useState(false);
   const isMeasured = name === 'currentValue' || name === 'ph';
   const value = isMeasured ? parseAcceptedReading(field.value, range) : undefined;
   const reading = value === undefined ? undefined : assessValue(value, range);
-  const error = fieldState.error?.message;
+  const error = isFocused && isLoneSeparator(field.value) ? undefined : fieldState.error?.message;
 
   function formatOnBlur(): void {
+    setIsFocused(false);
     const parsedValue = parseNumberInput(field.value);
-    if (!error && parsedValue !== undefined)
+    if (parsedValue !== undefined && !Number.isNaN(parsedValue)) {
       field.onChange(formatReading(range.parameter, parsedValue));
-    field.onBlur();
+    }
   }
 
   return (
@@ -57,6 +59,7 @@ export function CalculatorField({
           unit={range.unit}
           value={field.value}
           onChangeText={field.onChange}
+          onFocus={() => setIsFocused(true)}
           onBlur={formatOnBlur}
           tone={error ? 'red' : reading?.status}
           frameStyle={styles.frame}

@@ -38,6 +38,8 @@ export function ProblemOutcome({ problem, outcome }: ProblemOutcomeProps): React
   const items = useRemedy(outcome.steps);
   const currentItem = items.find((item) => !item.isDone);
   const doneCount = items.filter((item) => item.isDone).length;
+  // A dose from this remedy changes the water that the plan was calculated for.
+  const isPlanCurrent = plan?.status === 'open' && !items.some(({ step }) => step.loggedDose);
   const hasDose = items.some(({ step }) => step.dose);
 
   return (
@@ -87,17 +89,19 @@ export function ProblemOutcome({ problem, outcome }: ProblemOutcomeProps): React
           isCurrent={item === currentItem}
         />
       ))}
+      {isPlanCurrent && (
+        <ListGroup>
+          <ListRow
+            icon="flask-outline"
+            title="Open your action plan"
+            subtitle="It has the doses for your latest test"
+            onPress={() => navigation.navigate('ActionPlan', { planId: plan.id })}
+          />
+        </ListGroup>
+      )}
 
       <SectionCaption>If that doesn&apos;t fix it</SectionCaption>
       <ListGroup>
-        {plan?.status === 'open' && (
-          <ListRow
-            icon="flask-outline"
-            title="Finish your action plan"
-            subtitle="Your latest test still has steps to do."
-            onPress={() => navigation.navigate('ActionPlan', { planId: plan.id })}
-          />
-        )}
         <ListRow
           icon="repeat"
           title="When to drain"

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Illustration } from '@/components/illustrations';
 import { AppText, Card, Column, Screen, StackHeader } from '@/components/ui';
 import { tailorText } from '@/domain/content/tailoring';
@@ -15,6 +15,9 @@ import { useWaterState } from '@/hooks/useWaterState';
 import { SPACING } from '@/theme/metrics';
 import { AnswerCard } from './AnswerCard';
 import { QuickFixCard } from './QuickFixCard';
+
+/** Leaves room for the answers on a short screen. */
+const ILLUSTRATION_HEIGHT_RATIO = 0.16;
 
 interface ProblemQuestionProps {
   problem: ProblemGuide;
@@ -31,6 +34,7 @@ export function ProblemQuestion({ problem, question }: ProblemQuestionProps): Re
   const navigation = useNavigation();
   const context = useTailoringContext();
   const water = useWaterState();
+  const illustrationHeight = useWindowDimensions().height * ILLUSTRATION_HEIGHT_RATIO;
   const suggestion = suggestAnswer(question, water);
   const openingStep = question === findNode(problem) ? problem.openingStep : undefined;
 
@@ -40,7 +44,7 @@ export function ProblemQuestion({ problem, question }: ProblemQuestionProps): Re
         <QuickFixCard openingStep={openingStep} />
       ) : (
         <Card style={styles.illustration}>
-          <Illustration name={problem.illustration} height={132} />
+          <Illustration name={problem.illustration} height={illustrationHeight} />
         </Card>
       )}
       <Column gap="sm" style={styles.question}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ProductIllustration } from '@/components/illustrations';
-import { Badge, ListRow } from '@/components/ui';
+import { IconBadge, ListRow } from '@/components/ui';
 import type { Product } from '@/domain/types';
 
 interface ProductRowProps {
@@ -14,10 +14,8 @@ export function ProductRow({ product, isForThisTub, onPress }: ProductRowProps):
     <ListRow
       leading={<ProductIllustration kind={product.kind} height={58} />}
       title={product.name}
-      subtitle={isForThisTub ? getFirstSentence(product.purpose) : undefined}
-      trailing={
-        isForThisTub ? undefined : <Badge label="Not for this tub" icon="ban" tone="amber" />
-      }
+      subtitle={isForThisTub ? getFirstSentence(product.purpose) : 'Not for this tub'}
+      trailing={isForThisTub ? undefined : <IconBadge icon="ban" tone="amber" size={32} />}
       onPress={onPress}
     />
   );

@@ -5,9 +5,9 @@ import { formatReading } from '@/domain/format/numbers';
 import { parseNumberInput } from '@/domain/format/parseNumberInput';
 import { SHOCK_TARGET_PPM } from '@/domain/plan/sanitizerSteps';
 import { getIdealMiddle } from '@/domain/plan/stepDrafts';
-import { assessReading } from '@/domain/readings/assessReading';
+import { assessReading, type AssessedReading } from '@/domain/readings/assessReading';
 import { createReadingSchema } from '@/domain/readings/waterTestForm';
-import type { ParameterRange, Product } from '@/domain/types';
+import type { ParameterRange, Product, Readings } from '@/domain/types';
 import { getSubjectParameter, isLoweringProduct } from './subjects';
 import type { AdjustableParameter, CalculatorInput, CalculatorSubject } from './types';
 
@@ -39,20 +39,22 @@ export function createCalculatorSchema(
   });
 }
 
-/** Returns the change that corrects the current test, or else the effect of one catalogue dose. */
-function getDefaultChange(
-  product: Product,
-  parameter: AdjustableParameter,
-  water: WaterState,
-): number {
-  const reading = assessReading(water.currentTest ?? {}, parameter, water.content);
+/** Returns the change that corrects `reading`, or else the effect of one catalogue dose. */
+function getDefaultChange(product: Product, reading: AssessedReading | undefined): number {
   if (product.kind === 'shock') {
-    return Math.max(SHOCK_TARGET_PPM - (estimateFreeChlorine(water) ?? 0), MIN_CHANGE);
+    return Math.max(SHOCK_TARGET_PPM - (reading?.value ?? 0), MIN_CHANGE);
   }
   if (reading?.level === (isLoweringProduct(product) ? 'high' : 'low')) {
     return Math.abs(getIdealMiddle(reading.range) - reading.value);
   }
   return Math.abs(product.effectPerDose ?? 0);
+}
+
+/** Free chlorine includes the doses since the test, so that a shock cannot exceed its target. */
+function getDefaultReadings(subject: CalculatorSubject, water: WaterState): Readings {
+  const readings: Readings = water.currentTest ?? {};
+  if (subject.mode === 'reading' || subject.product.kind !== 'shock') return readings;
+  return { ...readings, freeChlorine: estimateFreeChlorine(water) ?? readings.freeChlorine };
 }
 
 /** Prefills the form from the current test. An ideal reading is its own target. */
@@ -61,15 +63,15 @@ export function createDefaultForm(subject: CalculatorSubject, water: WaterState)
   const parameter = getSubjectParameter(subject);
   if (!parameter) return form;
 
-  const { currentTest, content } = water;
-  const reading = assessReading(currentTest ?? {}, parameter, content);
+  const readings = getDefaultReadings(subject, water);
+  const reading = assessReading(readings, parameter, water.content);
   if (reading) form.currentValue = formatReading(parameter, reading.value);
-  if (currentTest?.ph !== undefined) form.ph = formatReading('ph', currentTest.ph);
+  if (readings.ph !== undefined) form.ph = formatReading('ph', readings.ph);
 
   if (subject.mode === 'product') {
-    form.change = formatReading(parameter, getDefaultChange(subject.product, parameter, water));
+    form.change = formatReading(parameter, getDefaultChange(subject.product, reading));
   } else {
-    const middle = getIdealMiddle(getRange(content, parameter));
+    const middle = getIdealMiddle(getRange(water.content, parameter));
     form.targetValue = formatReading(
       parameter,
       reading?.level === 'ideal' ? reading.value : middle,

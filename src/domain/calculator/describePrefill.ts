@@ -1,6 +1,6 @@
 import { findValidTest, sumEffectsSinceTest, type WaterState } from '@/domain/doses/waterState';
-import { formatTimeInSentence } from '@/domain/format/dates';
 import { formatReading } from '@/domain/format/numbers';
+import { formatTestAge } from '@/domain/readings/formatTestAge';
 import type { AdjustableParameter } from './types';
 
 export interface PrefillDescription {
@@ -17,13 +17,12 @@ export function describePrefill(
   const value = currentTest?.[parameter];
   if (!currentTest || value === undefined) return undefined;
 
-  const time = formatTimeInSentence(new Date(currentTest.testedAt), now);
-  const source = `Your test at ${time} read ${formatReading(parameter, value)}.`;
+  const source = `Latest test: ${formatReading(parameter, value)} · ${formatTestAge(currentTest, now)}`;
   if (!findValidTest(water)) {
-    return { message: `${source} That is over a day old, so retest first.`, isOutdated: true };
+    return { message: `${source}. That is over a day old, so retest first.`, isOutdated: true };
   }
   if (sumEffectsSinceTest(water, parameter) !== 0) {
-    return { message: `${source} A dose has changed it since.`, isOutdated: true };
+    return { message: `${source}. A dose has changed it since.`, isOutdated: true };
   }
   return { message: source, isOutdated: false };
 }

@@ -62,12 +62,20 @@ describe('default form', () => {
     const product = getProduct(seedContent, 'chlorine-shock');
     expect(createDefaultForm({ mode: 'product', product }, water).change).toBe('8.0');
   });
+
+  test('starts chlorine shock from the reading plus the chlorine added since', () => {
+    const product = getProduct(seedContent, 'chlorine-shock');
+    const doseRecords = [buildDose('chlorine-granules', { amount: 5.4 })];
+    expect(
+      createDefaultForm({ mode: 'product', product }, { ...water, doseRecords }),
+    ).toMatchObject({ currentValue: '4.0', change: '6.0' });
+  });
 });
 
 describe('prefill description', () => {
   test('gives the time of the test', () => {
     expect(describePrefill('ph', water)).toEqual({
-      message: 'Your test at 16:00 read 7.0.',
+      message: 'Latest test: 7.0 · Today, 16:00',
       isOutdated: false,
     });
   });

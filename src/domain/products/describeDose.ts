@@ -29,5 +29,5 @@ export function describeEffect({ product, amount }: Dose, tub: DosedTub): string
 }
 
 export function describeWrongSanitizer(product: Product, sanitizer: Sanitizer): string {
-  return `${product.name} is only for ${product.sanitizer} tubs, and yours uses ${sanitizer}. Never mix the two.`;
+  return `This product is only for ${product.sanitizer} tubs, and yours uses ${sanitizer}. Never mix the two.`;
 }
