@@ -17,7 +17,7 @@ export function useFinishGuide(): (guide: Guide) => Promise<boolean> {
     if (guide.resetsDate === 'fillDate') {
       const isConfirmed = await requestConfirmation({
         title: 'Is the tub full of fresh water?',
-        message: `The fill date of ${context.tub.name} becomes today. Tests and plans for the old water stay in History.`,
+        message: "Today becomes your tub's fill date. Any earlier tests and plans stay in History.",
         confirmLabel: "Yes, it's filled",
         cancelLabel: 'Not yet',
       });

@@ -53,7 +53,7 @@ export function useWeeklyTicks(weekStart: string): WeeklyTicks {
     return requestConfirmation({
       title: 'Undo the water change?',
       message: fillDate
-        ? `The fill date goes back to: ${formatDay(parseCalendarDate(fillDate), account.getNow())}.`
+        ? `The fill date goes back to what it was before (${formatDay(parseCalendarDate(fillDate), account.getNow())}).`
         : "The fill date stays as it is. You can correct it in your tub's details in Settings.",
       confirmLabel: 'Undo it',
       isDestructive: true,

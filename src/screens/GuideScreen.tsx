@@ -3,6 +3,7 @@ import { GuideFinished } from '@/components/guides/GuideFinished';
 import { GuideOpening } from '@/components/guides/GuideOpening';
 import { GuideSteps } from '@/components/guides/GuideSteps';
 import { Screen, StackHeader, StateView } from '@/components/ui';
+import type { GuideRun } from '@/domain/guides/guideRun';
 import type { Guide } from '@/domain/types';
 import { useAccount, useContent } from '@/hooks/useAccount';
 import { useCurrentTest, useTailoringContext } from '@/hooks/useActiveTub';
@@ -19,10 +20,20 @@ function GuideFlow({ guide }: { guide: Guide }): ReactElement {
   const { careTasks } = useContent();
   const currentTest = useCurrentTest();
   const now = useNow();
-  const run = useGuideRun(guide);
+  const storedRun = useGuideRun(guide);
   const finishGuide = useFinishGuide();
   const [isFinished, setIsFinished] = useState(false);
+  // Finishing clears the stored run, which would otherwise show the opening for a frame.
+  const [finishingRun, setFinishingRun] = useState<GuideRun>();
+  const run = storedRun ?? finishingRun;
   const { tub } = context;
+
+  async function finishRun(): Promise<void> {
+    if (finishingRun) return;
+    setFinishingRun(run);
+    setIsFinished(await finishGuide(guide));
+    setFinishingRun(undefined);
+  }
 
   if (isFinished) {
     return (
@@ -44,14 +55,7 @@ function GuideFlow({ guide }: { guide: Guide }): ReactElement {
       />
     );
   }
-  return (
-    <GuideSteps
-      guide={guide}
-      run={run}
-      context={context}
-      onFinish={async () => setIsFinished(await finishGuide(guide))}
-    />
-  );
+  return <GuideSteps guide={guide} run={run} context={context} onFinish={finishRun} />;
 }
 
 export function GuideScreen({ route, navigation }: ScreenProps<'Guide'>): ReactElement {

@@ -21,7 +21,7 @@ import { formatCount } from '@/domain/format/numbers';
 import { formatEstimate } from '@/domain/guides/formatEstimate';
 import type { Guide } from '@/domain/types';
 import { GuideHeader } from './GuideHeader';
-import { NumberedList } from './NumberedList';
+import { TextList } from './TextList';
 import { SupplyList } from './SupplyList';
 
 interface GuideOpeningProps {
@@ -62,10 +62,10 @@ export function GuideOpening({ guide, context, onStart }: GuideOpeningProps): Re
           )}
         </Row>
       </Card>
-      <SupplyList supplies={guide.supplies} context={context} />
+      <SupplyList guide={guide} context={context} />
       <SectionCaption>The steps</SectionCaption>
       <Card>
-        <NumberedList items={steps.map((step) => step.title)} />
+        <TextList isNumbered items={steps.map((step) => step.title)} />
       </Card>
     </Screen>
   );

@@ -4,7 +4,8 @@ import { InstructionStepCard } from '@/components/doses/InstructionStepCard';
 import { Illustration } from '@/components/illustrations';
 import { Button, Card, ProgressRing, Row, Screen } from '@/components/ui';
 import type { TailoringContext } from '@/domain/content/tailoring';
-import type { GuideRun } from '@/domain/guides/guideRun';
+import { formatTimeInSentence } from '@/domain/format/dates';
+import type { GuideRun, RunStep } from '@/domain/guides/guideRun';
 import type { Guide } from '@/domain/types';
 import { useGuideSteps } from '@/hooks/useGuideSteps';
 import { useNow } from '@/hooks/useRuntime';
@@ -24,14 +25,22 @@ interface GuideStepsProps {
   onFinish: () => void;
 }
 
+function describeStatus({ doneAt, isSkipped }: RunStep, now: Date): string | undefined {
+  if (doneAt) return `added at ${formatTimeInSentence(new Date(doneAt), now)}`;
+  return isSkipped ? 'skipped' : undefined;
+}
+
 /** A guide in progress. */
 export function GuideSteps({ guide, run, context, onFinish }: GuideStepsProps): ReactElement {
   const { steps, currentStep, doneCount } = run;
   const { listStepWarnings, toggleStep, skipDose, restartGuide } = useGuideSteps(guide, run);
-  const { scrollRef, contentRef, stepRef } = useScrollToStep(currentStep?.id);
   const { height, fontScale } = useWindowDimensions();
   const now = useNow();
   const isPinned = height / fontScale >= MIN_HEIGHT_TO_PIN;
+  // A tall screen also has room for the step before the current one.
+  const topStep =
+    currentStep && steps[Math.max(steps.indexOf(currentStep) - (isPinned ? 1 : 0), 0)];
+  const { scrollRef, contentRef, stepRef } = useScrollToStep(topStep?.id);
   const illustration = (
     <Card style={[styles.illustration, isPinned && styles.pinned]}>
       <Illustration
@@ -67,12 +76,13 @@ export function GuideSteps({ guide, run, context, onFinish }: GuideStepsProps): 
       <View ref={contentRef} collapsable={false} style={styles.steps}>
         {!isPinned && illustration}
         {steps.map((step) => (
-          <View key={step.id} ref={step === currentStep ? stepRef : undefined} collapsable={false}>
+          <View key={step.id} ref={step === topStep ? stepRef : undefined} collapsable={false}>
             <InstructionStepCard
               step={step}
               units={context.units}
               isDone={step.doneAt !== undefined}
               isCurrent={step === currentStep}
+              statusText={describeStatus(step, now)}
               warnings={listStepWarnings(step)}
               onToggle={() => toggleStep(step)}
             />
@@ -85,7 +95,7 @@ export function GuideSteps({ guide, run, context, onFinish }: GuideStepsProps): 
           <Button label="Finish early" variant="link" icon="checkmark-done" onPress={onFinish} />
         )}
       </Row>
-      <SupplyList supplies={guide.supplies} context={context} />
+      <SupplyList guide={guide} context={context} />
     </Screen>
   );
 }

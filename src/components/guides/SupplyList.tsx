@@ -1,27 +1,37 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { AppText, Card, Icon, Row, SectionCaption } from '@/components/ui';
-import { tailorText, type TailoringContext } from '@/domain/content/tailoring';
+import { ProductIllustration } from '@/components/illustrations';
+import { Card, ListGroup, ListRow, SectionCaption } from '@/components/ui';
+import { tailorSteps, tailorText, type TailoringContext } from '@/domain/content/tailoring';
+import { formatAmount } from '@/domain/format/units';
+import type { Guide } from '@/domain/types';
+import { TextList } from './TextList';
 
 interface SupplyListProps {
-  supplies: readonly string[];
+  guide: Guide;
   context: TailoringContext;
 }
 
-export function SupplyList({ supplies, context }: SupplyListProps): ReactElement {
+/** The products that the guide's steps add, in this tub's amounts, followed by its other supplies. */
+export function SupplyList({ guide, context }: SupplyListProps): ReactElement {
+  const doses = tailorSteps(guide.steps, context).flatMap((step) => step.dose ?? []);
   return (
     <>
       <SectionCaption>Have ready</SectionCaption>
+      {doses.length > 0 && (
+        <ListGroup>
+          {doses.map(({ product, amount }, index) => (
+            <ListRow
+              key={index}
+              leading={<ProductIllustration kind={product.kind} height={44} />}
+              title={product.name}
+              subtitle={formatAmount(amount, product.doseUnit, context.units)}
+            />
+          ))}
+        </ListGroup>
+      )}
       <Card>
-        {supplies.map((supply) => (
-          <Row key={supply} gap="md" align="flex-start">
-            <Icon name="checkmark-circle-outline" color="accent" />
-            <AppText style={styles.text}>{tailorText(supply, context)}</AppText>
-          </Row>
-        ))}
+        <TextList items={guide.supplies.map((supply) => tailorText(supply, context))} />
       </Card>
     </>
   );
 }
-
-const styles = StyleSheet.create({ text: { flex: 1 } });

@@ -3,18 +3,15 @@ import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
-/** Leaves the end of the previous step visible above the current one. */
-const TOP_OFFSET = 40;
-
 interface StepScrollRefs {
   scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
-  /** Attach to a view at the very top of the scrolled content. */
+  /** Attach to the first view of the scrolled content, which contains the steps. */
   contentRef: RefObject<View | null>;
   /** Attach to the view of the step `stepId`. */
   stepRef: RefObject<View | null>;
 }
 
-/** Scrolls the step into view on mount and whenever `stepId` changes. */
+/** Scrolls the step to the top on mount and whenever `stepId` changes. */
 export function useScrollToStep(stepId: string | undefined): StepScrollRefs {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
@@ -26,7 +23,7 @@ export function useScrollToStep(stepId: string | undefined): StepScrollRefs {
     const frame = requestAnimationFrame(() => {
       if (!contentRef.current) return;
       stepRef.current?.measureLayout(contentRef.current, (_, y) =>
-        scrollRef.current?.scrollTo({ y: Math.max(y - TOP_OFFSET, 0), animated: !isMotionReduced }),
+        scrollRef.current?.scrollTo({ y, animated: !isMotionReduced }),
       );
     });
     return () => cancelAnimationFrame(frame);

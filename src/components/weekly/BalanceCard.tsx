@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { NumberedList } from '@/components/guides/NumberedList';
+import { TextList } from '@/components/guides/TextList';
 import { Button, TaskCard } from '@/components/ui';
 import type { BalanceStatus } from '@/domain/weekly/balanceStatus';
 import type { WeeklyCareStep } from '@/domain/weekly/types';
@@ -47,7 +47,7 @@ export function BalanceCard({ step, status, onToggle }: BalanceCardProps): React
       isExpanded={isExpanded}
       onToggleExpanded={() => setIsExpanded(!isExpanded)}
     >
-      <NumberedList items={step.steps} />
+      <TextList isNumbered items={step.steps} />
       {!needsAction && <BalanceLink status={status} />}
     </TaskCard>
   );

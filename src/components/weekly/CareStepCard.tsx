@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { DoseWarnings } from '@/components/doses/DoseWarnings';
-import { NumberedList } from '@/components/guides/NumberedList';
+import { TextList } from '@/components/guides/TextList';
 import { AppText, Notice, TaskCard } from '@/components/ui';
 import type { DoseWarning } from '@/domain/doses/doseGuards';
 import { formatDoseSummary } from '@/domain/doses/measure';
@@ -42,7 +42,7 @@ export function CareStepCard({ step, units, warnings, onToggle }: CareStepCardPr
       onToggleExpanded={() => setIsExpanded(!isExpanded)}
     >
       <AppText>{`${step.summary}.`}</AppText>
-      <NumberedList items={step.steps} />
+      <TextList isNumbered items={step.steps} />
       {dose && (
         <AppText variant="small" color="secondary">
           {dose.product.safety}

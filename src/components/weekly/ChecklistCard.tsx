@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StepLinks } from '@/components/doses/StepLinks';
-import { NumberedList } from '@/components/guides/NumberedList';
+import { TextList } from '@/components/guides/TextList';
 import { TaskCard } from '@/components/ui';
 import { formatEstimate } from '@/domain/guides/formatEstimate';
 import { formatDueDate } from '@/domain/tubs/dueDates';
@@ -37,7 +37,7 @@ export function ChecklistCard({ task, now, onToggle }: ChecklistCardProps): Reac
       isExpanded={isExpanded}
       onToggleExpanded={() => setIsExpanded(!isExpanded)}
     >
-      <NumberedList items={task.steps} />
+      <TextList isNumbered items={task.steps} />
       <StepLinks step={task} />
     </TaskCard>
   );

@@ -10,11 +10,13 @@ export interface GuideProgress {
   startedAt: string;
   /** Holds no step with a dose: such a step is done while its dose is in the log. */
   doneAtByStepId: Record<string, string | undefined>;
+  /** Only a step with a dose can be skipped. */
   skippedStepIds: string[];
 }
 
 export interface RunStep extends TailoredStep {
   doneAt?: string;
+  isSkipped?: boolean;
   loggedDose?: DoseRecord;
 }
 
@@ -39,7 +41,7 @@ function applyProgress(
   if (!step.dose) return { ...step, doneAt: progress.doneAtByStepId[step.id] };
   const doseId = getGuideDoseId(progress.runId, step.id);
   const loggedDose = listActiveDoses(doseRecords).find((dose) => dose.id === doseId);
-  if (!loggedDose) return step;
+  if (!loggedDose) return { ...step, isSkipped: progress.skippedStepIds.includes(step.id) };
   return {
     ...step,
     dose: { ...step.dose, amount: loggedDose.amount },
@@ -61,7 +63,7 @@ export function buildGuideRun(
     runId: progress.runId,
     startedAt: progress.startedAt,
     steps,
-    currentStep: steps.find((step) => !step.doneAt && !progress.skippedStepIds.includes(step.id)),
+    currentStep: steps.find((step) => !step.doneAt && !step.isSkipped),
     doneCount: steps.filter((step) => step.doneAt).length,
   };
 }

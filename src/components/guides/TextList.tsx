@@ -2,13 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Column, Row } from '@/components/ui';
 
-export function NumberedList({ items }: { items: readonly string[] }): ReactElement {
+interface TextListProps {
+  items: readonly string[];
+  isNumbered?: boolean;
+}
+
+export function TextList({ items, isNumbered = false }: TextListProps): ReactElement {
   return (
     <Column gap="sm" role="list">
       {items.map((text, index) => (
         <Row key={index} align="flex-start" role="listitem">
-          <AppText variant="bodyStrong" color="accent" style={styles.number}>
-            {index + 1}
+          <AppText variant="bodyStrong" color="accent" style={styles.marker}>
+            {isNumbered ? index + 1 : '•'}
           </AppText>
           <AppText color="secondary" style={styles.text}>
             {text}
@@ -19,4 +24,4 @@ export function NumberedList({ items }: { items: readonly string[] }): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ number: { minWidth: 18 }, text: { flex: 1 } });
+const styles = StyleSheet.create({ marker: { minWidth: 18 }, text: { flex: 1 } });
