@@ -1,7 +1,8 @@
 import { FakeDatabase } from './FakeDatabase';
-import { HttpError, Router, type FakeRequest, type FakeResponse } from './router';
+import { createErrorResponse, Router, type FakeRequest, type FakeResponse } from './router';
 import { addAccountRoutes } from './routes/accountRoutes';
 import { addContentRoutes } from './routes/contentRoutes';
+import { addRecordRoutes } from './routes/recordRoutes';
 import { addSyncRoutes, type SyncOptions } from './routes/syncRoutes';
 
 export interface Fault {
@@ -34,8 +35,10 @@ export class FakeApi {
 
   constructor(content: unknown) {
     this.options = { content, pageSize: 500, maxMutationCount: 200 };
+    this.router.get('/health', () => ({ status: 200, body: { status: 'ok' } }));
     addAccountRoutes(this.router, this.database);
     addContentRoutes(this.router, this.database, this.options);
+    addRecordRoutes(this.router, this.database);
     addSyncRoutes(this.router, this.database, this.options);
   }
 
@@ -56,7 +59,10 @@ export class FakeApi {
     if (drop === 'request') return undefined;
 
     const response = status
-      ? new HttpError(status, ERROR_CODES[status] ?? 'internal_error').toResponse()
+      ? createErrorResponse(status, {
+          code: ERROR_CODES[status] ?? 'internal_error',
+          message: `Fault with status ${status}`,
+        })
       : this.router.handleRequest(request);
     if (delayMs) await new Promise((resolve) => setTimeout(resolve, delayMs));
     return drop === 'response' ? undefined : response;

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { ApiSchemas, Units, User } from '@/domain/types';
+import { HttpError } from '../../server/src/http/HttpError';
 import { RecordStore } from './RecordStore';
-import { HttpError, type FakeRequest } from './router';
+import type { FakeRequest } from './router';
 
 export interface FakeAccount {
   user: User;
@@ -21,7 +22,8 @@ export class FakeDatabase {
   readonly accountsByEmail = new Map<string, FakeAccount>();
 
   createAccount(email: string, password: string, units: Units = 'metric'): FakeAccount {
-    if (this.accountsByEmail.has(email)) throw new HttpError(409, 'email_taken', 'email');
+    if (this.accountsByEmail.has(email))
+      throw new HttpError('email_taken', 'Already registered', { field: 'email' });
     const user = { id: randomUUID(), email, createdAt: new Date().toISOString() };
     const records = new RecordStore();
     records.saveChange({
@@ -57,7 +59,7 @@ export class FakeDatabase {
   authenticateRequest(request: FakeRequest): FakeAccount {
     const token = getBearerToken(request);
     const account = [...this.accountsByEmail.values()].find(({ tokens }) => tokens.has(token));
-    if (!account) throw new HttpError(401, 'unauthorized');
+    if (!account) throw new HttpError('unauthorized', 'No session has this token');
     return account;
   }
 }

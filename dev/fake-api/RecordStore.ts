@@ -9,7 +9,7 @@ import type {
   Upsert,
 } from '@/services/sync/types';
 import { tubFieldSchema } from '../../server/src/features/tubs/schemas';
-import { HttpError } from './router';
+import { HttpError } from '../../server/src/http/HttpError';
 
 export type Write = Change & { changedFields?: TubField[] };
 
@@ -56,17 +56,18 @@ export class RecordStore {
   }
 
   /** Throws 410 when the record or a parent is deleted, and 404 when a parent is unknown. */
-  applyWrite(write: Write, now: Date): void {
+  applyWrite(write: Write): void {
     if (write.operation === 'delete') return this.deleteRecord(write);
 
     const parentIds = listParentIds(write.record);
     if ([write.record.id, ...parentIds].some((id) => this.isDeleted(id))) {
-      throw new HttpError(410, 'deleted');
+      throw new HttpError('deleted', 'The record or its parent is deleted');
     }
-    if (parentIds.some((id) => !this.rowsById.has(id))) throw new HttpError(404, 'not_found');
+    if (parentIds.some((id) => !this.rowsById.has(id)))
+      throw new HttpError('not_found', 'No such record or route');
 
     const updatedAt = new Date(
-      Math.min(Date.parse(write.record.updatedAt), now.getTime()),
+      Math.min(Date.parse(write.record.updatedAt), Date.now()),
     ).toISOString();
     if (write.entity === 'tubs') {
       return this.mergeTub({ ...write.record, updatedAt }, write.changedFields);

@@ -1,4 +1,5 @@
 import type { ApiSchemas } from '@/domain/types';
+import { HttpError } from '../../server/src/http/HttpError';
 
 export interface FakeRequest {
   method: string;
@@ -17,33 +18,11 @@ export interface FakeResponse<Body = unknown> {
 
 type Handler = (request: FakeRequest & { params: { id: string } }) => FakeResponse;
 
-export class HttpError extends Error {
-  readonly detail: ApiSchemas['ErrorDetail'];
-
-  constructor(
-    readonly status: number,
-    code: string,
-    field?: string,
-  ) {
-    super(`The fake API answered ${status} ${code}.`);
-    this.detail = { code, message: this.message, field };
-  }
-
-  toResponse(): FakeResponse<ApiSchemas['ErrorResponse']> {
-    return { status: this.status, body: { error: this.detail } };
-  }
-}
-
-interface Schema<Output> {
-  safeParse(
-    input: unknown,
-  ): { success: true; data: Output } | { success: false; error: { issues: { path: unknown[] }[] } };
-}
-
-export function parseInput<Output>(schema: Schema<Output>, input: unknown): Output {
-  const result = schema.safeParse(input);
-  if (result.success) return result.data;
-  throw new HttpError(400, 'validation_failed', result.error.issues[0]?.path.join('.'));
+export function createErrorResponse(
+  status: number,
+  error: ApiSchemas['ErrorDetail'],
+): FakeResponse<ApiSchemas['ErrorResponse']> {
+  return { status, body: { error } };
 }
 
 /** Express-style routing for `/resource`, `/resource/action` and `/resource/:id`. */
@@ -72,10 +51,10 @@ export class Router {
       this.handlers.get(`${request.method} ${request.path}`) ??
       this.handlers.get(`${request.method} /${resource}/:id`);
     try {
-      if (!handler) throw new HttpError(404, 'not_found');
+      if (!handler) throw new HttpError('not_found', 'No such record or route');
       return handler({ ...request, params: { id } });
     } catch (error) {
-      if (error instanceof HttpError) return error.toResponse();
+      if (error instanceof HttpError) return createErrorResponse(error.status, error.toJSON());
       throw error;
     }
   }

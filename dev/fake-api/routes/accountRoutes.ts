@@ -5,8 +5,10 @@ import {
   resetConfirmRequestSchema,
   resetRequestSchema,
 } from '../../../server/src/features/auth/schemas';
+import { HttpError } from '../../../server/src/http/HttpError';
+import { parseInput } from '../../../server/src/http/parseInput';
 import { getBearerToken, type FakeDatabase } from '../FakeDatabase';
-import { HttpError, parseInput, type Router } from '../router';
+import type { Router } from '../router';
 
 export function addAccountRoutes(router: Router, database: FakeDatabase): void {
   router.post('/auth/register', ({ body }) => {
@@ -18,7 +20,8 @@ export function addAccountRoutes(router: Router, database: FakeDatabase): void {
   router.post('/auth/login', ({ body }) => {
     const { email, password } = parseInput(loginRequestSchema, body);
     const account = database.accountsByEmail.get(email);
-    if (account?.password !== password) throw new HttpError(401, 'invalid_credentials');
+    if (account?.password !== password)
+      throw new HttpError('invalid_credentials', 'email or password is incorrect');
     return { status: 200, body: database.createSession(account) };
   });
 
@@ -31,7 +34,8 @@ export function addAccountRoutes(router: Router, database: FakeDatabase): void {
   router.post('/auth/reset-confirm', ({ body }) => {
     const { email, code, password } = parseInput(resetConfirmRequestSchema, body);
     const account = database.accountsByEmail.get(email);
-    if (account?.resetCode !== code) throw new HttpError(400, 'invalid_code', 'code');
+    if (account?.resetCode !== code)
+      throw new HttpError('invalid_code', 'Wrong or used code', { field: 'code' });
     account.password = password;
     account.resetCode = undefined;
     account.tokens.clear();

@@ -42,7 +42,7 @@ const FIELD_LABELS: Record<string, string | undefined> = {
 };
 
 function describeReason({ code, field, status }: Rejection): string {
-  if (code === 'tub_limit_reached') return 'Your account has as many tubs as it can hold.';
+  if (code === 'limit_exceeded') return 'Your account has as many tubs as it can hold.';
   if (status === 404) return "What it belongs to isn't in your account.";
   const fieldLabel = FIELD_LABELS[field?.split('.').at(-1) ?? ''];
   return fieldLabel
