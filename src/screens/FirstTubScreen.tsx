@@ -5,7 +5,7 @@ import { useTubForm } from '@/components/tubs/useTubForm';
 import { IconButton, Screen, TabHeader } from '@/components/ui';
 import { buildTubFields, createEmptyTubDraft, type TubFormValues } from '@/domain/tubs/tubForm';
 import { useAccount, useUnits } from '@/hooks/useAccount';
-import { useNow } from '@/hooks/useRuntime';
+import { useNow, useServices } from '@/hooks/useRuntime';
 import type { ScreenProps } from '@/navigation/routes';
 import { awaitSave } from '@/services/feedback/toast';
 import { createFirstTub } from '@/stores/actions/tubActions';
@@ -15,10 +15,13 @@ const SUGGESTED_NAME = 'My hot tub';
 /** The navigator replaces this screen with the tabs as soon as the account has a tub. */
 export function FirstTubScreen({ navigation }: ScreenProps<'FirstTub'>): ReactElement {
   const account = useAccount();
+  const { haptics } = useServices();
   const form = useTubForm({ ...createEmptyTubDraft(useUnits(), useNow()), name: SUGGESTED_NAME });
 
   async function saveTub(values: TubFormValues): Promise<void> {
-    await awaitSave(createFirstTub(account, buildTubFields(values), values.volume.units));
+    const fields = buildTubFields(values);
+    const isSaved = await awaitSave(createFirstTub(account, fields, values.volume.units));
+    if (isSaved) haptics.playSuccess();
   }
 
   return (

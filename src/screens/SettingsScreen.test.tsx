@@ -81,7 +81,7 @@ describe('sign-out', () => {
     await pressControl('radio', 'Imperial');
     await pressControl('button', 'Sign out');
 
-    await pressControl('button', 'Sign out and lose changes');
+    await pressControl('button', 'Sign out anyway');
 
     expect(screen.getByRole('button', { name: 'Create account' })).toBeOnTheScreen();
   });

@@ -69,7 +69,7 @@ describe('after a session expires', () => {
   it('says that the records are safe', async () => {
     await renderExpiredSession();
 
-    expect(screen.getByText('Your records are safe')).toBeOnTheScreen();
+    expect(screen.getByText('Your records are safe.')).toBeOnTheScreen();
   });
 
   it('prefills the email', async () => {

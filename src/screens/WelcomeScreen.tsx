@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Illustration, Logo } from '@/components/illustrations';
-import { AppText, Button, Column, Footer, Notice, Row, Screen } from '@/components/ui';
+import { AppText, Button, Column, Footer, Row, Screen } from '@/components/ui';
 import { useSession } from '@/hooks/useRuntime';
 import type { ScreenProps } from '@/navigation/routes';
 import { PAGE_MARGIN, SPACING } from '@/theme/metrics';
@@ -11,8 +11,19 @@ const RESERVED_HEIGHT = 420;
 const MAX_ILLUSTRATION_HEIGHT = 260;
 const MIN_ILLUSTRATION_HEIGHT = 120;
 
+const INTRODUCTION = {
+  headline: 'Clear water,\nno guesswork.',
+  message: 'Test your hot tub and get the exact amounts to add, in the right order.',
+};
+
+const EXPIRED_SESSION_TEXT = {
+  headline: 'Your records\nare safe.',
+  message: "You've been signed out. Sign in to carry on where you left off.",
+};
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const expiredUser = useSession((session) => session.expiredUser);
+  const { headline, message } = expiredUser ? EXPIRED_SESSION_TEXT : INTRODUCTION;
   const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
   const illustrationHeight = Math.max(
     MIN_ILLUSTRATION_HEIGHT,
@@ -47,24 +58,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         </Footer>
       }
     >
-      {expiredUser && (
-        <Notice
-          tone="accent"
-          icon="shield-checkmark"
-          title="Your records are safe"
-          message={`You've been signed out. Sign in as ${expiredUser.email} to carry on, and anything still waiting on this phone will sync.`}
-        />
-      )}
       <Column gap="lg" justify="center" style={styles.hero}>
         <Column align="center">
           <Illustration name="tub-full" height={illustrationHeight} />
         </Column>
         <Column gap="md" style={styles.text}>
           <AppText variant="display38" role="heading">
-            {'Clear water,\nno guesswork.'}
+            {headline}
           </AppText>
           <AppText variant="lead" color="secondary">
-            Test your hot tub and get the exact amounts to add, in the right order.
+            {message}
           </AppText>
         </Column>
       </Column>

@@ -48,7 +48,7 @@ export function SignOutSheet({ isVisible, onClose }: SignOutSheetProps): ReactEl
           <Button label="Sync now" isLoading={isSyncing} onPress={account.refresh} />
         )}
         <Button
-          label={unsyncedCount === 0 ? 'Sign out' : 'Sign out and lose changes'}
+          label={unsyncedCount === 0 ? 'Sign out' : 'Sign out anyway'}
           variant={unsyncedCount === 0 ? 'primary' : 'destructive'}
           onPress={confirmSignOut}
         />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Screen, StackHeader } from '@/components/ui';
 import { buildTubFields, createEmptyTubDraft, type TubFormValues } from '@/domain/tubs/tubForm';
 import { useAccount, useUnits } from '@/hooks/useAccount';
-import { useNow } from '@/hooks/useRuntime';
+import { useNow, useServices } from '@/hooks/useRuntime';
 import { awaitSave } from '@/services/feedback/toast';
 import { createTub } from '@/stores/actions/tubActions';
 import { SaveTubFooter } from './SaveTubFooter';
@@ -12,11 +12,13 @@ import { useTubForm } from './useTubForm';
 
 export function AddTubForm({ onSaved }: { onSaved: () => void }): ReactElement {
   const account = useAccount();
+  const { haptics } = useServices();
   const form = useTubForm(createEmptyTubDraft(useUnits(), useNow()));
   const allowLeaving = useTubDiscardGuard(form);
 
   async function saveTub(values: TubFormValues): Promise<void> {
     if (!(await awaitSave(createTub(account, buildTubFields(values))))) return;
+    haptics.playSuccess();
     allowLeaving();
     onSaved();
   }

@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { NotSyncedBadge } from '@/components/sync/NotSyncedBadge';
 import { Button, Screen, StackHeader } from '@/components/ui';
+import { describeSanitizerSwitch } from '@/domain/tubs/sanitizerSwitch';
 import { createTubDraft, findTubChanges, type TubFormValues } from '@/domain/tubs/tubForm';
 import type { Tub } from '@/domain/types';
 import { useAccount, useUnits } from '@/hooks/useAccount';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useServices } from '@/hooks/useRuntime';
 import { awaitSave, showToast } from '@/services/feedback/toast';
 import { deleteTub, updateAndActivateTub } from '@/stores/actions/tubActions';
 import { SPACING } from '@/theme/metrics';
@@ -26,6 +28,7 @@ interface EditTubFormProps {
 export function EditTubForm({ tub, onSaved, onOpenDrainGuide }: EditTubFormProps): ReactElement {
   const navigation = useNavigation();
   const account = useAccount();
+  const { haptics } = useServices();
   const requestConfirmation = useConfirm();
   const form = useTubForm(createTubDraft(tub, useUnits()));
   const allowLeaving = useTubDiscardGuard(form);
@@ -33,15 +36,27 @@ export function EditTubForm({ tub, onSaved, onOpenDrainGuide }: EditTubFormProps
   async function saveTub(values: TubFormValues, leaveForm: () => void): Promise<void> {
     const changes = findTubChanges(form.initialDraft, values);
     if (!(await awaitSave(updateAndActivateTub(account, tub.id, changes)))) return;
+    haptics.playSuccess();
     allowLeaving();
     leaveForm();
   }
 
+  /** Repeats the sanitizer warning, whose notice can be out of view on a small screen. */
+  async function confirmAndSaveTub(values: TubFormValues): Promise<void> {
+    const isConfirmed =
+      values.sanitizer === form.initialDraft.sanitizer ||
+      (await requestConfirmation({
+        title: 'Change the water first',
+        message: describeSanitizerSwitch(values.sanitizer),
+        confirmLabel: `Switch to ${values.sanitizer}`,
+      }));
+    if (isConfirmed) await saveTub(values, onSaved);
+  }
+
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: `Delete ${tub.name}?`,
-      message:
-        "Its water tests, action plans, logged doses and task history go with it, on all your phones. This can't be undone.",
+      title: 'Delete this tub?',
+      message: `${tub.name} goes from all your phones, with its water tests, action plans, logged doses and task history. This can't be undone.`,
       confirmLabel: 'Delete tub and its history',
       cancelLabel: 'Keep this tub',
       isDestructive: true,
@@ -61,7 +76,7 @@ export function EditTubForm({ tub, onSaved, onOpenDrainGuide }: EditTubFormProps
           trailing={<NotSyncedBadge recordId={tub.id} />}
         />
       }
-      footer={<SaveTubFooter form={form} onSave={(values) => saveTub(values, onSaved)} />}
+      footer={<SaveTubFooter form={form} onSave={confirmAndSaveTub} />}
     >
       <TubFormFields
         control={form.control}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { Button, Notice } from '@/components/ui';
+import { describeSanitizerSwitch } from '@/domain/tubs/sanitizerSwitch';
 import type { TubForm } from './useTubForm';
 
 interface SanitizerSwitchNoticeProps {
@@ -20,7 +21,7 @@ export function SanitizerSwitchNotice({
     <Notice
       tone="amber"
       title="Change the water first"
-      message={`Drain and refill before you add any ${sanitizer}. Never reuse a feeder or floating dispenser that held ${initialDraft.sanitizer}: the two can react violently. Your old tests keep their readings.`}
+      message={describeSanitizerSwitch(sanitizer)}
     >
       <Button
         label="Save and open the drain guide"

@@ -5,7 +5,6 @@ import {
   Button,
   ChoiceGroup,
   Column,
-  FieldError,
   NumericField,
   Row,
   Sheet,
@@ -50,9 +49,11 @@ export function VolumeEstimatorSheet({
   const [measurements, setMeasurements] = useState(EMPTY_MEASUREMENTS);
   const { shape } = measurements;
   const litres = estimateVolume(measurements, units);
+  const errorMessage = findEstimateError(measurements, units);
+  const isAccepted = isVolumeAccepted(litres);
 
   return (
-    <Sheet title="Estimate the volume" isVisible={isVisible} onClose={onClose}>
+    <Sheet title="Estimate volume" isVisible={isVisible} onClose={onClose}>
       <ChoiceGroup
         label="Shape"
         choices={SHAPE_CHOICES}
@@ -79,24 +80,32 @@ export function VolumeEstimatorSheet({
           </Column>
         ))}
       </Row>
-      <FieldError message={findEstimateError(measurements, units)} />
-      <Row justify="space-between" aria-live="polite">
-        <Column fill>
-          <AppText color="secondary">
-            {Number.isNaN(litres) ? 'Enter each measurement' : 'Your tub holds about'}
+      <Row justify="space-between" aria-live="polite" style={styles.result}>
+        {isAccepted ? (
+          <>
+            <AppText color="secondary" style={styles.resultText}>
+              Your tub holds about
+            </AppText>
+            <AppText variant="display26">{formatVolume(litres, units)}</AppText>
+          </>
+        ) : (
+          <AppText
+            variant="small"
+            color={errorMessage ? 'amber' : 'secondary'}
+            style={styles.resultText}
+          >
+            {errorMessage ?? 'Enter each measurement to see the volume.'}
           </AppText>
-        </Column>
-        <AppText variant="display26">
-          {Number.isNaN(litres) ? '–' : formatVolume(litres, units)}
-        </AppText>
+        )}
       </Row>
-      <Button
-        label="Use this volume"
-        isDisabled={!isVolumeAccepted(litres)}
-        onPress={() => onApply(litres)}
-      />
+      <Button label="Use this volume" isDisabled={!isAccepted} onPress={() => onApply(litres)} />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ field: { paddingHorizontal: SPACING.sm } });
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: SPACING.sm },
+  // Fits two lines, so that the fields stay in position while the result changes.
+  result: { minHeight: 36 },
+  resultText: { flexShrink: 1 },
+});

@@ -17,6 +17,7 @@ import { VOLUME_UNIT_LABELS } from '@/domain/format/units';
 import { changeVolumeUnits, createVolumeInput, parseVolumeInput } from '@/domain/tubs/volumeInput';
 import type { Units } from '@/domain/types';
 import { SPACING } from '@/theme/metrics';
+import { FONTS } from '@/theme/typography';
 import type { TubFormControl } from './useTubForm';
 import { VolumeEstimatorSheet } from './VolumeEstimatorSheet';
 
@@ -29,8 +30,10 @@ export function VolumeField({ control }: { control: TubFormControl }): ReactElem
   const [isEstimatorVisible, setIsEstimatorVisible] = useState(false);
   const {
     field: { value: volume, onChange, onBlur },
-    fieldState: { error },
+    fieldState: { error, isTouched },
   } = useController({ control, name: 'volume' });
+  // Choosing the unit before typing validates an empty field, which is no mistake yet.
+  const errorMessage = isTouched || volume.text !== '' ? error?.message : undefined;
 
   function openEstimator(): void {
     Keyboard.dismiss();
@@ -50,8 +53,12 @@ export function VolumeField({ control }: { control: TubFormControl }): ReactElem
           <NumericField
             label="Water volume"
             size="large"
+            placeholder="0"
+            maxFontSizeMultiplier={1}
+            style={styles.input}
+            frameStyle={styles.frame}
             value={volume.text}
-            tone={error ? 'red' : undefined}
+            tone={errorMessage ? 'red' : undefined}
             onChangeText={(text) => onChange(parseVolumeInput(text, volume.units))}
             onBlur={onBlur}
             trailing={
@@ -64,11 +71,11 @@ export function VolumeField({ control }: { control: TubFormControl }): ReactElem
               />
             }
           />
-          <FieldError message={error?.message} />
+          <FieldError message={errorMessage} />
           <Row justify="space-between">
             <Column fill>
               <AppText variant="small" color="secondary">
-                It&apos;s in the manual or on the label
+                See the manual or label
               </AppText>
             </Column>
             <Button
@@ -94,5 +101,8 @@ export function VolumeField({ control }: { control: TubFormControl }): ReactElem
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.xs },
+  // Sized so that "4,800" fits beside the unit choice on a 320-point screen.
+  input: { fontFamily: FONTS.display, fontSize: 38 },
+  frame: { paddingRight: SPACING.sm },
   link: { maxWidth: '60%' },
 });

@@ -30,7 +30,7 @@ export interface TubFormDraft extends Omit<TubFormValues, 'sanitizer'> {
 
 const SAVE_HINTS: [field: keyof TubFormValues, hint: string][] = [
   ['name', 'To save, give your tub a short name'],
-  ['volume', 'To save, enter a valid water volume'],
+  ['volume', 'To save, enter the water volume'],
   ['sanitizer', 'To save, choose a sanitizer'],
   ['fillDate', 'To save, correct the fill date'],
   ['region', 'To save, shorten the postcode or region'],

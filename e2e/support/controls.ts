@@ -1,0 +1,14 @@
+import type { Locator, Page } from '@playwright/test';
+import type { TestAccount } from './account';
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Signs in through the form, starting from Welcome. */
+export async function signIn(page: Page, { email, password }: TestAccount): Promise<void> {
+  await getButton(page, 'Sign in').click();
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await getButton(page, 'Sign in').click();
+}
