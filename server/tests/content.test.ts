@@ -1,0 +1,132 @@
+import { beforeEach, afterAll, describe, expect, it } from 'vitest';
+import { connectDatabase } from '../src/database/connection';
+import { migrateDatabase } from '../src/database/migrateDatabase';
+import { readSeedContent } from '../src/features/content/readSeedContent';
+import type { Content } from '../src/features/content/schemas';
+import { seedContent } from '../src/features/content/seedContent';
+import { createLogger } from '../src/logger';
+import { CONTENT_DIRECTORY } from '../src/paths';
+import { setUpTestApi } from './support/testApi';
+
+const api = await setUpTestApi();
+const client = await api.registerUser();
+const seed = await readSeedContent(CONTENT_DIRECTORY);
+const database = connectDatabase(api.database.url, createLogger('silent'));
+const { query } = api.database;
+
+beforeEach(async () => {
+  await query('TRUNCATE parameter_ranges, products, guides, problem_guides, content_seeds CASCADE');
+  await migrateDatabase(api.database.url);
+});
+
+afterAll(() => database.$client.end());
+
+async function getContent(): Promise<Content> {
+  return (await client.sendRequest('get', '/content').expect(200)).body;
+}
+
+async function getEtag() {
+  return (await client.sendRequest('get', '/content')).headers.etag!;
+}
+
+function seedProducts(products: Content['products']) {
+  return database.transaction((transaction) => seedContent(transaction, { ...seed, products }));
+}
+
+describe('GET /content', () => {
+  it('returns the seed files in their order', async () => {
+    expect(await getContent()).toEqual(seed);
+  });
+
+  it.each(['gzip', 'identity'])('answers 304 to its ETag with encoding %s', async (encoding) => {
+    const headers = {
+      'If-None-Match': await getEtag(),
+      'Accept-Encoding': encoding,
+      'Cache-Control': 'no-cache',
+    };
+
+    await client.sendRequest('get', '/content').set(headers).expect(304);
+  });
+
+  it('delivers an SQL edit to a client that holds the earlier ETag', async () => {
+    const etag = await getEtag();
+    await query(`UPDATE parameter_ranges SET ideal_high = 7.6 WHERE parameter = 'ph'`);
+
+    const { body } = await client
+      .sendRequest('get', '/content')
+      .set('If-None-Match', etag)
+      .expect(200);
+
+    expect(body.parameterRanges[0]).toMatchObject({ parameter: 'ph', idealHigh: 7.6 });
+  });
+
+  it('does not serve a malformed jsonb edit', async () => {
+    await query(`UPDATE guides SET steps = steps #- '{0,title}'`);
+
+    await client.sendRequest('get', '/content').expect(500);
+
+    expect(api.getLog()).toContain('guides[0].steps[0].title');
+  });
+});
+
+describe('seeding', () => {
+  const renamedProducts = seed.products.map((product) => ({ ...product, name: 'From the seed' }));
+
+  it('updates unedited rows from a changed seed', async () => {
+    await seedProducts(renamedProducts);
+
+    expect((await getContent()).products).toEqual(renamedProducts);
+  });
+
+  it('keeps an edited row, even when its seed changes', async () => {
+    await query(`UPDATE products SET name = 'From the editor' WHERE id = 'ph-up'`);
+
+    await seedProducts(renamedProducts);
+
+    expect((await getContent()).products.find(({ id }) => id === 'ph-up')?.name).toBe(
+      'From the editor',
+    );
+  });
+
+  it('does not restore a deleted row', async () => {
+    await query('DELETE FROM care_tasks WHERE id = $1', [seed.careTasks[0]?.id]);
+
+    await migrateDatabase(api.database.url);
+
+    expect((await getContent()).careTasks).toEqual(seed.careTasks.slice(1));
+  });
+
+  it('adds a new entry', async () => {
+    const products = [...seed.products, { ...seed.products[0]!, id: 'new-product' }];
+
+    await seedProducts(products);
+
+    expect((await getContent()).products).toEqual(products);
+  });
+
+  it('can run concurrently', async () => {
+    await Promise.all([migrateDatabase(api.database.url), migrateDatabase(api.database.url)]);
+
+    expect(await getContent()).toEqual(seed);
+  });
+});
+
+describe('the database refuses', () => {
+  it.each([
+    [`UPDATE products SET dose_amount = 0`, 'products_dose_amount_check'],
+    [`UPDATE products SET effect_parameter = NULL`, 'products_effect_pair_check'],
+    [`UPDATE parameter_ranges SET ideal_low = ideal_high + 1`, 'parameter_ranges_order_check'],
+    [`UPDATE care_tasks SET guide_id = 'unknown'`, 'foreign key'],
+    [
+      `UPDATE guides SET steps = jsonb_set(steps, '{0,productId}', '"unknown"')`,
+      'productId "unknown"',
+    ],
+    [
+      `UPDATE problem_guides SET nodes = jsonb_set(nodes, '{0,answers,0,nodeId}', '"unknown"')`,
+      'nodeId "unknown"',
+    ],
+    [`DELETE FROM products WHERE id = 'antifoam'`, 'productId "antifoam"'],
+  ])('%s', async (statement, expectedMessage) => {
+    await expect(query(statement)).rejects.toThrow(expectedMessage);
+  });
+});
