@@ -10,14 +10,14 @@ import { createRecordSet, type RecordSet } from '../seed/recordSet';
 import { buildCareDoses, buildCompletions } from './careRecords';
 import { buildPlanRecords, followPlan, type PlanRecords } from './planRecords';
 import { createRandom } from './random';
-import { applyStep, driftWater, FRESH_WATER, measureWater } from './waterModel';
+import { applyStep, approachPh, driftWater, FRESH_WATER, measureWater } from './waterModel';
 
 const LATEST_TEST_AGE_MINUTES = 10;
 const REFILL_INTERVAL_DAYS = 88;
 const REFILL_HOUR = 11;
 const HEAVY_USE_PROBABILITY = 0.04;
-/** No heavy use in the last days, so that the wait of a shock has ended. */
-const QUIET_DAY_COUNT = 3;
+/** These days lead up to the newest test, without heavy use and so without a shock's wait. */
+const FINAL_DAY_COUNT = 6;
 
 export interface HistoryProfile {
   tub: Pick<Tub, 'name' | 'volumeLitres' | 'sanitizer' | 'filterCount' | 'seats'>;
@@ -100,8 +100,9 @@ export function generateHistory(options: HistoryOptions): RecordSet {
   for (let daysAgo = testCount - 1; daysAgo > 0; daysAgo -= 1) {
     const time = getTimeOfDay(endTime, daysAgo, drawNumber(17, 19));
     const isRefill = refillTimes.some((refillTime) => isSameDay(refillTime, time));
-    const isHeavyUse = daysAgo > QUIET_DAY_COUNT && drawNumber(0, 1) < HEAVY_USE_PROBABILITY;
+    const isHeavyUse = daysAgo > FINAL_DAY_COUNT && drawNumber(0, 1) < HEAVY_USE_PROBABILITY;
     water = isRefill ? FRESH_WATER : driftWater(water, isHeavyUse, drawNumber);
+    if (daysAgo <= FINAL_DAY_COUNT) water = approachPh(water, latestReadings.ph);
 
     const notes = getNotes(isRefill, isHeavyUse);
     const test = buildTest(tub, time, { ...measureWater(water, tub.sanitizer), notes });

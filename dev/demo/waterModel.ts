@@ -10,6 +10,8 @@ export interface Water {
   combinedChlorine: number;
 }
 
+const RESTING_PH = 7.6;
+
 export const FRESH_WATER: Water = {
   ph: 7.6,
   totalAlkalinity: 75,
@@ -21,12 +23,17 @@ export const FRESH_WATER: Water = {
 /** Returns the water a day later. Heavy use consumes the sanitizer and leaves chloramines. */
 export function driftWater(water: Water, isHeavyUse: boolean, drawNumber: DrawNumber): Water {
   return {
-    ph: water.ph + drawNumber(-0.07, 0.12),
+    ph: water.ph + (RESTING_PH - water.ph) * 0.1 + drawNumber(-0.14, 0.14),
     totalAlkalinity: water.totalAlkalinity - drawNumber(0, 2.4),
     calciumHardness: water.calciumHardness + drawNumber(-3, 2),
     sanitizer: water.sanitizer * (isHeavyUse ? drawNumber(0.3, 0.45) : drawNumber(0.8, 0.95)),
     combinedChlorine: isHeavyUse ? drawNumber(0.7, 1) : drawNumber(0, 0.3),
   };
+}
+
+/** Moves the pH part of the way to `targetPh`, so that the newest test continues a trend. */
+export function approachPh(water: Water, targetPh = water.ph): Water {
+  return { ...water, ph: water.ph + (targetPh - water.ph) * 0.2 };
 }
 
 /** Returns the water after the wait of `step`. */

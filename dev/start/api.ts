@@ -27,7 +27,7 @@ export async function startApi(options: ApiOptions): Promise<void> {
   function buildCommand(name: string, entryFile: string): NodeCommand {
     return {
       name,
-      nodeArguments: ['--import', 'tsx', entryFile],
+      nodeArguments: ['--env-file=development.env', '--import', 'tsx', entryFile],
       directory: SERVER_DIRECTORY,
       environment: {
         DATABASE_URL: databaseUrl,

@@ -13,7 +13,7 @@ import type {
 import { getCompletionId } from '@/domain/weekly/completions';
 import { getWeekStart } from '@/domain/weekly/weeks';
 import { buildPlanRecords, type PlanRecords } from '../../dev/demo/planRecords';
-import { generateHistory, type HistoryProfile } from '../../dev/demo/generateHistory';
+import { generateHistory, type HistoryOptions } from '../../dev/demo/generateHistory';
 import { CHLORINE_PROFILE } from '../../dev/demo/profiles';
 import type { RecordSet } from '../../dev/seed/recordSet';
 import { seedContent } from '../../dev/testing/seedContent';
@@ -161,7 +161,7 @@ export async function seedTestWithPlan(
 /** Seeds a tub with a generated history. Defaults to the chlorine tub of the demo account. */
 export async function seedHistory(
   account: TestAccount,
-  overrides: Partial<HistoryProfile> & { seed?: number } = {},
+  overrides: Partial<HistoryOptions> = {},
 ): Promise<RecordSet> {
   const options = { ...CHLORINE_PROFILE, seed: 1, now: new Date(), content: seedContent };
   const records = generateHistory({ ...options, ...overrides });
