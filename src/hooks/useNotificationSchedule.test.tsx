@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { buildTub } from '../../dev/testing/fixtures';
 import { advanceTime, renderApp } from '../../dev/testing/renderApp';
+import { returnToForeground } from '../../dev/testing/returnToForeground';
 
 async function renderWithReminder(permission, prepareNotifications = () => undefined) {
   const app = await renderApp({
@@ -13,13 +14,6 @@ async function renderWithReminder(permission, prepareNotifications = () => undef
     },
   });
   return { ...app, notifications: app.services.notifications };
-}
-
-async function returnToForeground() {
-  const calls = jest.mocked(AppState.addEventListener).mock.calls;
-  const listeners = calls.filter(([event]) => event === 'change').map(([, listener]) => listener);
-  act(() => listeners.forEach((listener) => listener('active')));
-  await advanceTime();
 }
 
 beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());

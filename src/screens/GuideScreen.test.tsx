@@ -1,0 +1,129 @@
+import { screen } from '@testing-library/react-native';
+import { buildPlanRecords } from '../../dev/demo/planRecords';
+import { buildDose, buildTest, buildTub, getHoursAgo } from '../../dev/testing/fixtures';
+import { advanceTime, renderApp } from '../../dev/testing/renderApp';
+import { seedContent } from '../../dev/testing/seedContent';
+
+const tub = buildTub({ fillDate: '2026-10-20' });
+
+async function startGuide(guideId: string, options: Parameters<typeof renderApp>[0] = {}) {
+  const app = await renderApp({ tubs: [tub], ...options });
+  async function press(name: string | RegExp, role: 'button' | 'checkbox' | 'tab' = 'button') {
+    await app.user.press(screen.getByRole(role, { name }));
+    await advanceTime();
+  }
+  async function openGuide() {
+    await press('Care', 'tab');
+    await app.user.press(screen.getByTestId(`guide-${guideId}`));
+  }
+  await openGuide();
+  await press('Start the guide');
+  return { ...app, press, openGuide, records: app.serverAccount.records };
+}
+
+describe('progress', () => {
+  it('survives a restart', async () => {
+    const { press, restartApp, openGuide } = await startGuide('filter-rinse');
+    await press('Next step');
+    await restartApp();
+    await openGuide();
+    expect(screen.getByRole('checkbox', { name: /Switch the tub off/ })).toBeChecked();
+  });
+
+  it('is cleared by starting over', async () => {
+    const { press } = await startGuide('filter-rinse');
+    await press('Next step');
+    await press('Start over');
+    await press('Clear my ticks');
+    await press('Start the guide');
+    expect(screen.getByRole('checkbox', { name: /Switch the tub off/ })).not.toBeChecked();
+  });
+});
+
+describe('a step with a dose', () => {
+  it('logs the dose for this tub', async () => {
+    const { press, records } = await startGuide('drain-and-refill');
+    await press(/Flush the pipes/, 'checkbox');
+    expect(records.listRecords('doses')).toMatchObject([
+      { productId: 'line-cleaner', amount: 450, source: 'guide' },
+    ]);
+  });
+
+  it('withdraws the dose when it is unticked', async () => {
+    const { press, records } = await startGuide('drain-and-refill');
+    await press(/Flush the pipes/, 'checkbox');
+    await press(/Flush the pipes/, 'checkbox');
+    expect(records.listRecords('doses')).toMatchObject([{ withdrawnAt: expect.any(String) }]);
+  });
+
+  it('logs nothing when it is skipped', async () => {
+    const { press, records } = await startGuide('drain-and-refill');
+    await press('Next step');
+    await press('Next step');
+    await press('Skip this step');
+    expect(screen.getByText('Line Cleaner · skipped')).toBeOnTheScreen();
+    expect(records.listRecords('doses')).toEqual([]);
+  });
+
+  it('is not guarded by a dose that has been drained', async () => {
+    const doses = [buildDose('chlorine-shock', { tubId: tub.id, addedAt: getHoursAgo(5) })];
+    const { press } = await startGuide('drain-and-refill', { doses });
+    await press(/Drain the water/, 'checkbox');
+    await press(/Protect the new water/, 'checkbox');
+    expect(screen.getByRole('checkbox', { name: /Protect the new water/ })).toBeChecked();
+  });
+});
+
+describe('finishing a filter guide', () => {
+  it('ticks its weekly task', async () => {
+    const { press, records } = await startGuide('filter-rinse');
+    await press('Finish early');
+    expect(records.listRecords('completions')).toMatchObject([
+      { taskId: 'rinse-filters', weekStart: '2027-01-11' },
+    ]);
+  });
+
+  it('sets the filter clean date after a deep clean', async () => {
+    const { press, records } = await startGuide('filter-deep-clean');
+    await press('Finish early');
+    expect(records.listRecords('tubs')).toMatchObject([{ lastFilterCleanDate: '2027-01-13' }]);
+  });
+
+  it('also ticks the rinse that a deep clean included', async () => {
+    const { press, records } = await startGuide('filter-deep-clean');
+    await press(/Hose the filter/, 'checkbox');
+    await press('Finish early');
+    const taskIds = records.listRecords('completions').map((completion) => completion.taskId);
+    expect(taskIds.sort()).toEqual(['deep-clean-filters', 'rinse-filters']);
+  });
+});
+
+describe.each(['drain-and-refill', 'first-fill'])('finishing %s', (guideId) => {
+  it('changes nothing until the refill is confirmed', async () => {
+    const { press, records } = await startGuide(guideId);
+    await press('Finish early');
+    await press('Not yet');
+    expect(records.listRecords('tubs')).toMatchObject([{ fillDate: '2026-10-20' }]);
+  });
+
+  it('supersedes the open plan', async () => {
+    const test = buildTest({ tubId: tub.id, ph: 7, testedAt: getHoursAgo(1) });
+    const { plan, steps } = buildPlanRecords(tub, test, seedContent);
+    const { press, records } = await startGuide(guideId, { tests: [test], plans: [plan], steps });
+    await press('Finish early');
+    await press("Yes, it's filled");
+    expect(records.listRecords('plans')).toMatchObject([{ status: 'superseded' }]);
+  });
+
+  it("keeps the new water's dose after the refill when it ends the next day", async () => {
+    const { press, records } = await startGuide(guideId);
+    await press(/Protect the new water/, 'checkbox');
+    jest.setSystemTime(new Date(2027, 0, 14, 9));
+    await press('Finish early');
+    await press("Yes, it's filled");
+    const [{ fillDate = '', refilledAt = '' } = {}] = records.listRecords('tubs');
+    const [{ addedAt = '' } = {}] = records.listRecords('doses');
+    expect(fillDate).toBe('2027-01-14');
+    expect(Date.parse(refilledAt)).toBeLessThanOrEqual(Date.parse(addedAt));
+  });
+});
