@@ -35,7 +35,7 @@ export function TimelineRow({
 }: TimelineRowProps): ReactElement {
   if (item.type === 'month') {
     return (
-      <View style={styles.month}>
+      <View testID="history-month" style={styles.month}>
         <SectionCaption>{formatMonth(item.time, now)}</SectionCaption>
       </View>
     );
