@@ -37,11 +37,8 @@ export class TestClient {
   }
 
   sendRequest(method: Method, path: string, body?: object | string) {
-    return supertest(this.baseUrl)
-      [method](path)
-      .auth(this.session.token, { type: 'bearer' })
-      .type('json')
-      .send(body);
+    const request = supertest(this.baseUrl)[method](path);
+    return request.auth(this.session.token, { type: 'bearer' }).type('json').send(body);
   }
 
   /** Also asserts that the response has exactly the documented shape. */
