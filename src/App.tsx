@@ -34,11 +34,15 @@ export function App({ services, onReady }: AppProps): ReactElement {
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
   const isRestoring = useStore(runtime.sessionStore, (session) => session.status === 'restoring');
+  const userId = useStore(runtime.sessionStore, (session) => session.account?.user.id);
   // After a font error the app starts with the system font.
   const isReady = (areFontsLoaded || fontError !== null) && !isRestoring;
 
   useEffect(() => {
-    void runtime.sessionStore.getState().restoreSession();
+    const { restoreSession, suspendSession } = runtime.sessionStore.getState();
+    void restoreSession();
+    // Android can mount the app again in the same process, and storage allows only one writer.
+    return () => void suspendSession();
   }, [runtime]);
 
   useEffect(() => {
@@ -52,7 +56,8 @@ export function App({ services, onReady }: AppProps): ReactElement {
           <RuntimeContext value={runtime}>
             <ThemeContext value={theme}>
               <StatusBar style="auto" />
-              <ConfirmProvider>
+              {/* Keyed by user, so that no open confirmation or crash outlives a session. */}
+              <ConfirmProvider key={userId}>
                 <ErrorBoundary>{isReady && <RootNavigator />}</ErrorBoundary>
               </ConfirmProvider>
               <ToastHost />

@@ -16,6 +16,8 @@ export interface SessionState {
   expiredUser?: User;
   authApi: AuthApi;
   restoreSession: () => Promise<void>;
+  /** Stops all syncing and writing, and keeps what is stored for `restoreSession`. */
+  suspendSession: () => Promise<void>;
   startSession: (session: Session) => Promise<void>;
   /** Removes the user's data from this device, including edits that are not synced. */
   signOut: () => Promise<void>;
@@ -113,6 +115,7 @@ export function createSessionStore({
       status: 'restoring',
       authApi: createAuthApi(createHttpClient(services.httpConfig)),
       restoreSession: () => runExclusive(restoreSession),
+      suspendSession: () => runExclusive(async () => getState().account?.close()),
       startSession: (session) => runExclusive(() => startSession(session)),
       signOut: () => runWithAccount(signOut),
       deleteAccount: () => runWithAccount(deleteAccount),

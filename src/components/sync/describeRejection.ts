@@ -46,7 +46,7 @@ function describeReason({ code, field, status }: Rejection): string {
   if (status === 404) return "What it belongs to isn't in your account.";
   const fieldLabel = FIELD_LABELS[field?.split('.').at(-1) ?? ''];
   return fieldLabel
-    ? `What is entered under "${fieldLabel}" couldn't be accepted.`
+    ? `The "${fieldLabel}" entry couldn't be accepted.`
     : "Something in it couldn't be accepted.";
 }
 

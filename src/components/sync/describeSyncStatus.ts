@@ -22,8 +22,8 @@ export interface SyncSummary {
 
 function describePendingChanges(pendingCount: number): string {
   return pendingCount === 0
-    ? 'Everything still works, and will sync later.'
-    : `${formatCount(pendingCount, 'change')} saved on this phone, waiting to sync.`;
+    ? 'Everything works, and syncs later.'
+    : `${formatCount(pendingCount, 'change')} saved on this phone.`;
 }
 
 export function describeSyncStatus({
@@ -36,7 +36,7 @@ export function describeSyncStatus({
     return {
       needsNotice: true,
       title: `${formatCount(rejectedCount, 'item')} not synced`,
-      message: 'Kept on this phone for you to correct or discard.',
+      message: 'Kept on this phone for you to check.',
       icon: 'warning-outline',
       tone: 'amber',
     };
