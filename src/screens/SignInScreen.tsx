@@ -2,8 +2,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { AuthPage } from '@/components/auth/AuthPage';
-import { EMAIL_ERRORS_BY_CODE, EmailField } from '@/components/auth/EmailField';
-import { PasswordField } from '@/components/auth/PasswordField';
+import { CredentialFields } from '@/components/auth/CredentialFields';
+import { EMAIL_ERRORS_BY_CODE } from '@/components/auth/EmailField';
 import { useAuthSubmit } from '@/components/auth/useAuthSubmit';
 import { Button, Row } from '@/components/ui';
 import { signInSchema } from '@/domain/account/authForms';
@@ -29,17 +29,10 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
       submitLabel="Sign in"
       submission={submission}
     >
-      <EmailField
-        control={form.control}
-        name="email"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label="Password"
-        autoComplete="current-password"
-        onSubmitEditing={submission.submitForm}
+      <CredentialFields
+        form={form}
+        passwordAutoComplete="current-password"
+        onSubmit={submission.submitForm}
       />
       <Row>
         <Button

@@ -2,8 +2,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { AuthPage } from '@/components/auth/AuthPage';
-import { EMAIL_ERRORS_BY_CODE, EmailField } from '@/components/auth/EmailField';
-import { PasswordField } from '@/components/auth/PasswordField';
+import { CredentialFields } from '@/components/auth/CredentialFields';
+import { EMAIL_ERRORS_BY_CODE } from '@/components/auth/EmailField';
 import { useAuthSubmit } from '@/components/auth/useAuthSubmit';
 import { Button, Row } from '@/components/ui';
 import { signUpSchema } from '@/domain/account/authForms';
@@ -35,17 +35,10 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
       submitLabel="Create account"
       submission={submission}
     >
-      <EmailField
-        control={form.control}
-        name="email"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label="Password"
-        autoComplete="new-password"
-        onSubmitEditing={submission.submitForm}
+      <CredentialFields
+        form={form}
+        passwordAutoComplete="new-password"
+        onSubmit={submission.submitForm}
       />
       <Row>
         <Button

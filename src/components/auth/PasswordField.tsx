@@ -3,8 +3,10 @@ import type { FieldValues } from 'react-hook-form';
 import { FormTextField, IconButton, type FormTextFieldProps } from '@/components/ui';
 import { MIN_PASSWORD_LENGTH } from '@/domain/account/authForms';
 
+export type PasswordAutoComplete = 'current-password' | 'new-password';
+
 interface PasswordFieldProps<Values extends FieldValues> extends FormTextFieldProps<Values> {
-  autoComplete: 'current-password' | 'new-password';
+  autoComplete: PasswordAutoComplete;
 }
 
 export function PasswordField<Values extends FieldValues>(

@@ -44,6 +44,7 @@ export const resetConfirmSchema = object({
   password: newPasswordSchema,
 });
 
+export type CredentialValues = InferType<typeof signInSchema>;
 export type ResetConfirmValues = InferType<typeof resetConfirmSchema>;
 
 /** Keeps the digits of typed or pasted text, such as "123 456" or "Code: 123-456". */
