@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { buildTub } from '../../dev/testing/fixtures';
-import { advanceTime, renderApp } from '../../dev/testing/renderApp';
+import { renderApp } from '../../dev/testing/renderApp';
 import { returnToForeground } from '../../dev/testing/returnToForeground';
 
 async function renderWithReminder(permission, prepareNotifications = () => undefined) {
