@@ -81,6 +81,8 @@ const instructionStepSchema = createEntrySchema({
   guideId: string(),
   problemId: string(),
   opensNewTest: boolean(),
+  taskId: string(),
+  startsNewWater: boolean(),
 });
 const instructionListSchema = array(instructionStepSchema.required()).min(1).required();
 
