@@ -6,16 +6,15 @@ import { formatWorking } from '@/domain/calculator/formatWorking';
 import type { DoseResult } from '@/domain/calculator/types';
 import type { SplitDose } from '@/domain/doses/splitDose';
 import { formatDuration, formatTimeInSentence } from '@/domain/format/dates';
-import { formatAmount } from '@/domain/format/units';
 import { describeDosedWater } from '@/domain/products/describeDose';
-import type { Units } from '@/domain/types';
 import { useTailoringContext } from '@/hooks/useActiveTub';
 import { useNow } from '@/hooks/useRuntime';
 import { useSplitDose } from '@/hooks/useSplitDose';
 import { LoggedDoseCard } from './LoggedDoseCard';
 
-function describeSplit({ product, amount, doseCount }: SplitDose, units: Units): string {
-  return `Add ${doseCount} doses of ${formatAmount(amount, product.doseUnit, units)}, ${formatDuration(product.waitMinutes)} apart, then retest.`;
+function describeInstruction({ product, doseCount }: SplitDose): string {
+  if (doseCount === 1) return product.usage;
+  return `${product.usage} Leave ${formatDuration(product.waitMinutes)} between doses, and retest after the last.`;
 }
 
 export function CalculatedDose({ result }: { result: DoseResult }): ReactElement {
@@ -45,9 +44,7 @@ export function CalculatedDose({ result }: { result: DoseResult }): ReactElement
             }
             dose={dose}
             units={units}
-            instruction={
-              doseCount > 1 ? `${describeSplit(dose, units)} ${product.usage}` : product.usage
-            }
+            instruction={describeInstruction(dose)}
             onConfirm={logNextPart}
           />
         </>

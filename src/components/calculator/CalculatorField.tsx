@@ -57,6 +57,8 @@ export function CalculatorField({
         <NumericField
           label={label}
           unit={range.unit}
+          // On iOS this adds a Done bar to the decimal pad, which has no return key.
+          returnKeyType="done"
           value={field.value}
           onChangeText={field.onChange}
           onFocus={() => setIsFocused(true)}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ProductIllustration } from '@/components/illustrations';
-import { AppText, Column, Icon, ListGroup, ListRow, Sheet } from '@/components/ui';
+import { AppText, Badge, Column, ListGroup, ListRow, Sheet } from '@/components/ui';
 import type { Product } from '@/domain/types';
 
 interface ProductPickerProps {
@@ -44,7 +44,7 @@ export function ProductPicker({
               title={product.name}
               trailing={
                 product.id === selectedProduct.id && (
-                  <Icon name="checkmark-circle" size={22} color="accent" />
+                  <Badge label="Selected" icon="checkmark" tone="accent" />
                 )
               }
               onPress={() => selectProduct(product.id)}

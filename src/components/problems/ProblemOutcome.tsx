@@ -36,10 +36,12 @@ export function ProblemOutcome({ problem, outcome }: ProblemOutcomeProps): React
   const { tub, units } = context;
   const plan = findPlanForTest(useTubRecords('plans'), useCurrentTest()?.id);
   const items = useRemedy(outcome.steps);
-  const currentItem = items.find((item) => !item.isDone);
+  // An owner who comes back continues after the last logged dose.
+  const lastDoseIndex = items.findLastIndex(({ step }) => step.loggedDose);
+  const currentItem = items.slice(lastDoseIndex + 1).find((item) => !item.isDone);
   const doneCount = items.filter((item) => item.isDone).length;
   // A dose from this remedy changes the water that the plan was calculated for.
-  const isPlanCurrent = plan?.status === 'open' && !items.some(({ step }) => step.loggedDose);
+  const isPlanCurrent = plan?.status === 'open' && lastDoseIndex === -1;
   const hasDose = items.some(({ step }) => step.dose);
 
   return (
