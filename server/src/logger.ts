@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination as createDestination, pino, type DestinationStream, type Logger } from 'pino';
 import pg from 'pg';
 import { unwrapQueryError } from './database/errors';
 
@@ -15,6 +15,9 @@ export function serializeError(thrown: unknown): object {
 }
 
 /** Log an exception under the key `error`, so that it passes through `serializeError`. */
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+export function createLogger(
+  level: string,
+  destination: DestinationStream = createDestination({ sync: false }),
+): Logger {
   return pino({ level, serializers: { error: serializeError } }, destination);
 }
