@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { runMaintenanceQuery } from './support/database';
+import { startInbox } from './support/inbox';
 import { createTest, createTub, createUpsert } from './support/records';
 import { setUpTestApi } from './support/testApi';
 import { PASSWORD } from './support/TestClient';
@@ -82,6 +83,16 @@ it('finishes an active request during shutdown', async () => {
 });
 
 describe('the log', () => {
+  it('reports a reset mail that could not be sent', async () => {
+    const stoppedInbox = await startInbox();
+    const instance = await api.startInstance({ SMTP_URL: stoppedInbox.url });
+    await stoppedInbox.stop();
+
+    await instance.requestResetCode((await instance.registerUser()).email);
+
+    expect(instance.getLog()).toMatch(/ECONNREFUSED.*Background task failed/);
+  });
+
   it('holds no email, password, token or reset code', async () => {
     const instance = await api.startInstance();
     const client = await instance.registerUser();

@@ -62,3 +62,9 @@ it('counts each forwarded address separately when TRUST_PROXY is set', async () 
 
   await behindProxy.logIn(createEmail()).set('X-Forwarded-For', '192.0.2.2').expect(401);
 });
+
+it('counts the addresses of one IPv6 /64 together', async () => {
+  await behindProxy.logIn(createEmail()).set('X-Forwarded-For', '2001:db8::1');
+
+  await behindProxy.logIn(createEmail()).set('X-Forwarded-For', '2001:db8::2').expect(429);
+});

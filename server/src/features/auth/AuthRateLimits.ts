@@ -1,4 +1,5 @@
 import { getTableName } from 'drizzle-orm';
+import ipaddr from 'ipaddr.js';
 import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Config } from '../../config';
@@ -42,6 +43,14 @@ async function consumePoint(limiter: RateLimiterPostgres, key: string): Promise<
   }
 }
 
+/** One IPv6 subscriber controls a whole /64, so its addresses share a counter. */
+function getNetwork(address: string): string {
+  if (!ipaddr.IPv6.isValid(address)) return address;
+  const parsed = ipaddr.IPv6.parse(address);
+  if (parsed.isIPv4MappedAddress()) return parsed.toIPv4Address().toString();
+  return parsed.toByteArray().slice(0, 8).join();
+}
+
 function formatKey(action: Action, subject: string): string {
   return `${action}:${computeSha256(subject)}`;
 }
@@ -72,7 +81,7 @@ export class AuthRateLimits {
   }
 
   async countAttempt(action: Action, address: string | undefined, email: string): Promise<void> {
-    await consumePoint(this.addressLimiter, formatKey(action, address ?? ''));
+    await consumePoint(this.addressLimiter, formatKey(action, getNetwork(address ?? '')));
     await consumePoint(this.accountLimiter, formatKey(action, email));
   }
 
