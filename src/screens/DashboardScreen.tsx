@@ -8,9 +8,9 @@ import { VerdictSection } from '@/components/dashboard/VerdictSection';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { TubSwitcherSheet } from '@/components/tubs/TubSwitcherSheet';
 import { Button, Screen, TabHeader } from '@/components/ui';
-import { formatVolume } from '@/domain/format/units';
 import { assessReadings } from '@/domain/readings/assessReading';
-import { listParameters, SANITIZER_LABELS } from '@/domain/readings/parameters';
+import { listParameters } from '@/domain/readings/parameters';
+import { describeTub } from '@/domain/tubs/describeTub';
 import { useContent, useUnits } from '@/hooks/useAccount';
 import { useActiveTub, useCurrentTest, useTubRecords } from '@/hooks/useActiveTub';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -38,7 +38,7 @@ export function DashboardScreen(): ReactElement {
       header={
         <TabHeader
           title={tub.name}
-          subtitle={`${formatVolume(tub.volumeLitres, units)} · ${SANITIZER_LABELS[tub.sanitizer]}`}
+          subtitle={describeTub(tub, units)}
           titleAction={{
             label: `${tub.name}, switch tub`,
             onPress: () => setIsSwitcherVisible(true),

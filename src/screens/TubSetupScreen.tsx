@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { AddTubForm } from '@/components/tubs/AddTubForm';
 import { EditTubForm } from '@/components/tubs/EditTubForm';
 import { Screen, StackHeader, StateView } from '@/components/ui';
+import { GUIDE_IDS } from '@/domain/content/guideIds';
 import { useSnapshot } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectTub } from '@/stores/selectors';
@@ -15,7 +16,7 @@ export function TubSetupScreen({ navigation, route }: ScreenProps<'TubSetup'>): 
   }
 
   function openDrainGuide(): void {
-    navigation.replace('Guide', { guideId: 'drain-and-refill' });
+    navigation.replace('Guide', { guideId: GUIDE_IDS.drainAndRefill });
   }
 
   if (tubId === undefined) return <AddTubForm onSaved={openDashboard} />;

@@ -13,6 +13,7 @@ import {
   Row,
   type TextColor,
 } from '@/components/ui';
+import { GUIDE_IDS } from '@/domain/content/guideIds';
 import { formatDay } from '@/domain/format/dates';
 import { formatCount } from '@/domain/format/numbers';
 import {
@@ -98,7 +99,7 @@ export function CareTiles(): ReactElement {
           status={formatDueDate(drain)}
           statusColor={isDrainNear ? URGENCY_TONES[drain.urgency] : 'secondary'}
           accessibilityLabel={`${isDrainNear ? 'Warning: drain' : 'Drain'}, ${formatDueDate(drain)}, ${formatDay(drain.date, now)}`}
-          onPress={() => navigation.navigate('Guide', { guideId: 'drain-and-refill' })}
+          onPress={() => navigation.navigate('Guide', { guideId: GUIDE_IDS.drainAndRefill })}
         />
       </Row>
       {filterClean.urgency !== 'later' && (
@@ -108,7 +109,7 @@ export function CareTiles(): ReactElement {
             tone="amber"
             title="Filter deep clean"
             subtitle={formatDueDate(filterClean)}
-            onPress={() => navigation.navigate('Guide', { guideId: 'filter-deep-clean' })}
+            onPress={() => navigation.navigate('Guide', { guideId: GUIDE_IDS.filterDeepClean })}
           />
         </ListGroup>
       )}

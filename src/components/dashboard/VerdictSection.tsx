@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { GUIDE_IDS } from '@/domain/content/guideIds';
 import { findPlanForTest } from '@/domain/plan/findSupersededPlans';
 import { getNextAction } from '@/domain/verdict/getNextAction';
 import { getVerdict } from '@/domain/verdict/getVerdict';
@@ -38,7 +39,7 @@ export function VerdictSection(): ReactElement {
     if (nextAction.target === 'plan' && planId) navigation.navigate('ActionPlan', { planId });
     else if (nextAction.target === 'newTest') navigation.navigate('NewTest');
     else if (nextAction.target === 'drainGuide')
-      navigation.navigate('Guide', { guideId: 'drain-and-refill' });
+      navigation.navigate('Guide', { guideId: GUIDE_IDS.drainAndRefill });
     else setIsSheetVisible(true);
   }
 

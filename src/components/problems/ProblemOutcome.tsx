@@ -16,14 +16,13 @@ import {
   SectionCaption,
   StackHeader,
 } from '@/components/ui';
+import { GUIDE_IDS } from '@/domain/content/guideIds';
 import { tailorText } from '@/domain/content/tailoring';
 import { formatVolume } from '@/domain/format/units';
 import { findPlanForTest } from '@/domain/plan/findSupersededPlans';
 import type { OutcomeNode, ProblemGuide } from '@/domain/types';
 import { useCurrentTest, useTailoringContext, useTubRecords } from '@/hooks/useActiveTub';
 import { useRemedy } from '@/hooks/useRemedy';
-
-const DRAIN_GUIDE_ID = 'drain-and-refill';
 
 interface ProblemOutcomeProps {
   problem: ProblemGuide;
@@ -108,7 +107,7 @@ export function ProblemOutcome({ problem, outcome }: ProblemOutcomeProps): React
           icon="repeat"
           title="When to drain"
           subtitle={tailorText(outcome.whenToDrain, context)}
-          onPress={() => navigation.navigate('Guide', { guideId: DRAIN_GUIDE_ID })}
+          onPress={() => navigation.navigate('Guide', { guideId: GUIDE_IDS.drainAndRefill })}
         />
       </ListGroup>
       {problem.medicalNote && <Notice icon="medkit-outline" message={problem.medicalNote} />}

@@ -1,4 +1,5 @@
 import { getProduct, getRange, PRODUCT_IDS } from '@/domain/content/catalogue';
+import { GUIDE_IDS } from '@/domain/content/guideIds';
 import { PARAMETERS } from '@/domain/readings/parameters';
 import type { Content, InstructionStep, ProblemGuide } from '@/domain/types';
 import { contentSchema } from './contentSchema';
@@ -33,6 +34,7 @@ function listProblemSteps({ openingStep, nodes }: ProblemGuide): InstructionStep
 
 function assertReferencesResolve(content: Content): void {
   const referrers: References[] = [
+    ...Object.values(GUIDE_IDS).map((guideId) => ({ guideId })),
     ...content.careSteps,
     ...content.careTasks,
     ...content.guides.flatMap((guide) => guide.steps),
