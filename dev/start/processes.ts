@@ -47,7 +47,13 @@ async function stopChildrenAndExit(exitCode: number): Promise<void> {
   process.exit(exitCode);
 }
 
+/** Also stops when the parent exits: npm passes a signal to its shell, which does not pass it on. */
 export function stopChildrenOnSignal(): void {
+  const parentId = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentId) void stopChildrenAndExit(0);
+  }, POLL_INTERVAL_MS).unref();
+
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => void stopChildrenAndExit(0));
   }
