@@ -41,6 +41,11 @@ export function TimelineList({
     if (scrollToTopRequest !== undefined) listRef.current?.scrollToTop();
   }, [scrollToTopRequest]);
 
+  // FlashList reports the end again for each new `items` array, also during a load.
+  function loadOlderIfIdle(): void {
+    if (loadOlder && !loadOlder.isPending) void loadOlder.run();
+  }
+
   return (
     <FlashList
       ref={listRef}
@@ -55,11 +60,11 @@ export function TimelineList({
             label="Show older"
             variant="link"
             isLoading={loadOlder.isPending}
-            onPress={() => loadOlder.run()}
+            onPress={loadOlderIfIdle}
           />
         )
       }
-      onEndReached={() => loadOlder?.run()}
+      onEndReached={loadOlderIfIdle}
       onEndReachedThreshold={LOAD_OLDER_DISTANCE}
       // When enabled, it scrolls the header away as a new entry is inserted at the top.
       maintainVisibleContentPosition={{ disabled: true }}
