@@ -71,6 +71,8 @@ const useStyles = createThemedStyles((theme) => ({
     boxShadow: `0 8px 24px ${theme.shadow}`,
     // Android orders siblings by elevation.
     elevation: 8,
+    // Hides the shadow of the elevation, which would double `boxShadow`.
+    shadowColor: 'transparent',
   },
   tab: { flex: 1, borderRadius: RADIUS.pill, overflow: 'hidden', justifyContent: 'center' },
 }));

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { buildDose, buildTest, buildTub, getHoursAgo } from '../../dev/testing/fixtures';
 import { pressControl } from '../../dev/testing/pressControl';
 import { renderApp } from '../../dev/testing/renderApp';
@@ -57,6 +57,18 @@ describe('HistoryScreen', () => {
 
     expect(screen.getByText(/^Amount must be a number/)).toBeOnTheScreen();
     expect(serverAccount.records.listRecords('doses')).toMatchObject([{ amount: 10 }]);
+  });
+
+  it('shows a failed correction inside the sheet', async () => {
+    const { services } = await openHistory({ doses: [buildDose('ph-up', { tubId: tub.id })] });
+    await pressControl('button', /^Dose, Today/);
+    services.storage.shouldFailWrite = () => true;
+
+    fireEvent.changeText(screen.getByLabelText('Amount added'), '12');
+    await pressControl('button', 'Save amount');
+
+    const sheet = within(screen.getByLabelText('pH Up'));
+    expect(sheet.getByText(/^That couldn't be saved/)).toBeOnTheScreen();
   });
 
   it('says when the export cannot be shared', async () => {

@@ -11,7 +11,6 @@ interface AuthPageProps {
   introduction: string;
   submitLabel: string;
   submission: AuthSubmission;
-  onBack?: () => void;
   children: ReactNode;
 }
 
@@ -25,13 +24,12 @@ export function AuthPage({
   introduction,
   submitLabel,
   submission: { submitForm, isPending, failure },
-  onBack,
   children,
 }: AuthPageProps): ReactElement {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <Screen
-      header={<StackHeader title={title} onBack={onBack} />}
+      header={<StackHeader title={title} />}
       footer={
         <Footer>
           {failure && !isKeyboardVisible && (

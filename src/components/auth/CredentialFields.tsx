@@ -17,7 +17,12 @@ export function CredentialFields({
 }: CredentialFieldsProps): ReactElement {
   return (
     <>
-      <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
+      <EmailField
+        control={control}
+        name="email"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
       <PasswordField
         control={control}
         name="password"

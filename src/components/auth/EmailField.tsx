@@ -21,8 +21,6 @@ export function EmailField<Values extends FieldValues>(
       textContentType="username"
       autoCapitalize="none"
       autoCorrect={false}
-      returnKeyType="next"
-      submitBehavior="submit"
       {...fieldProps}
     />
   );

@@ -49,7 +49,6 @@ export function ResetConfirmForm({ email, onChangeEmail }: ResetConfirmFormProps
       introduction={`If ${email} has an account, a code is on its way. It works for 15 minutes, and may land in your spam folder.`}
       submitLabel="Save password and sign in"
       submission={submission}
-      onBack={onChangeEmail}
     >
       <ResetCodeField control={form.control} onComplete={() => form.setFocus('password')} />
       <PasswordField

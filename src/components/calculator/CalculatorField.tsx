@@ -57,8 +57,7 @@ export function CalculatorField({
         <NumericField
           label={label}
           unit={range.unit}
-          // On iOS this adds a Done bar to the decimal pad, which has no return key.
-          returnKeyType="done"
+          returnKeyType={name === 'currentValue' ? 'next' : 'done'}
           value={field.value}
           onChangeText={field.onChange}
           onFocus={() => setIsFocused(true)}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { Illustration } from '@/components/illustrations';
-import { AccentCard, AppText, StateView } from '@/components/ui';
+import { AccentCard, AppText, LiveRegion, StateView } from '@/components/ui';
 import { calculateResult } from '@/domain/calculator/calculateResult';
 import type { CalculatorForm } from '@/domain/calculator/calculatorForm';
 import type { CalculatorSubject } from '@/domain/calculator/types';
@@ -23,9 +23,11 @@ export function LiveResult({ control, subject }: LiveResultProps): ReactElement 
     case 'advice':
       return (
         <AccentCard testID="calculator-result">
-          <AppText variant="display26" color="onAccent" role="heading" aria-live="polite">
-            {result.title}
-          </AppText>
+          <LiveRegion announcement={result.title}>
+            <AppText variant="display26" color="onAccent" role="heading">
+              {result.title}
+            </AppText>
+          </LiveRegion>
           <AppText variant="bodyMedium" color="onAccent">
             {result.message}
           </AppText>

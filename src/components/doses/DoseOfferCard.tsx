@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { AccentCard, AccentCardHeader, AppText, Badge, Button, Column } from '@/components/ui';
+import { AccentCard, AccentCardHeader, AppText, Badge, Button, LiveRegion } from '@/components/ui';
 import type { Dose } from '@/domain/doses/doseAmount';
+import { formatAmount } from '@/domain/format/units';
 import type { Units } from '@/domain/types';
 import { DoseFigure } from './DoseFigure';
 
@@ -27,12 +28,14 @@ export function DoseOfferCard({
   return (
     <AccentCard testID={testID}>
       <AccentCardHeader caption={caption} badge={<Badge variant="onAccent" label={badgeLabel} />} />
-      <Column aria-live="polite">
+      <LiveRegion
+        announcement={`${dose.product.name}, ${formatAmount(dose.amount, dose.product.doseUnit, units)}`}
+      >
         <AppText variant="display22" color="onAccent" role="heading">
           {dose.product.name}
         </AppText>
         <DoseFigure dose={dose} units={units} />
-      </Column>
+      </LiveRegion>
       <AppText variant="bodyMedium" color="onAccent">
         {instruction}
       </AppText>

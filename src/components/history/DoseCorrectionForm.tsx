@@ -39,6 +39,7 @@ export function DoseCorrectionForm({
         <NumericField
           label="Amount added"
           size="large"
+          returnKeyType="done"
           unit={
             units === 'imperial' && amount > 0
               ? `${dose.unit} (${formatImperialAmount(amount, dose.unit)})`

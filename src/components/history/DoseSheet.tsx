@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
-import { Sheet } from '@/components/ui';
+import { useState, type ReactElement } from 'react';
+import { FieldError, Sheet } from '@/components/ui';
 import { formatDayAndTime } from '@/domain/format/dates';
 import { getDoseProductName } from '@/domain/history/labels';
 import type { DoseRecord } from '@/domain/types';
 import { useAccount, useContent, useUnits } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useRuntime';
-import { awaitSave, showToast } from '@/services/feedback/toast';
+import { SAVE_FAILURE_MESSAGE, showToast } from '@/services/feedback/toast';
 import { correctDoseAmount } from '@/stores/actions/doseActions';
 import { removeDose } from '@/stores/actions/planActions';
 import { DoseCorrectionForm } from './DoseCorrectionForm';
@@ -22,15 +22,27 @@ export function DoseSheet({ dose, isVisible, onClose }: DoseSheetProps): ReactEl
   const content = useContent();
   const units = useUnits();
   const now = useNow();
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
-  async function closeAfterSave(write: Promise<void>, message: string): Promise<void> {
-    if (!(await awaitSave(write))) return;
+  function closeSheet(): void {
+    setHasSaveFailed(false);
     onClose();
-    showToast(message);
+  }
+
+  /** Shows a failure in the sheet, which would cover a toast. */
+  async function closeAfterSave(write: Promise<void>, message: string): Promise<void> {
+    try {
+      await write;
+      closeSheet();
+      showToast(message);
+    } catch {
+      setHasSaveFailed(true);
+    }
   }
 
   return (
-    <Sheet title={getDoseProductName(dose, content)} isVisible={isVisible} onClose={onClose}>
+    <Sheet title={getDoseProductName(dose, content)} isVisible={isVisible} onClose={closeSheet}>
+      {hasSaveFailed && <FieldError message={SAVE_FAILURE_MESSAGE} />}
       <DoseCorrectionForm
         key={dose.id}
         dose={dose}

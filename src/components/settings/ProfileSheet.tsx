@@ -41,7 +41,6 @@ export function ProfileSheet({ isVisible, onClose }: ProfileSheetProps): ReactEl
         autoComplete="name"
         autoCapitalize="words"
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('region')}
       />
       <RegionField control={control} name="region" surface="raised" onSubmitEditing={saveProfile} />

@@ -24,16 +24,11 @@ export function SanitizerField({ control }: { control: TubFormControl }): ReactE
     onChange(sanitizer);
   }
 
-  function openHelp(): void {
-    Keyboard.dismiss();
-    setIsHelpVisible(true);
-  }
-
   return (
     <>
       <Row wrap justify="space-between" align="baseline" style={styles.header}>
         <SectionCaption>Sanitizer</SectionCaption>
-        <Button label="Which do I use?" variant="link" onPress={openHelp} />
+        <Button label="Which do I use?" variant="link" onPress={() => setIsHelpVisible(true)} />
       </Row>
       <Row role="radiogroup" aria-label="Sanitizer">
         {SANITIZERS.map((sanitizer) => {
@@ -75,6 +70,8 @@ const useStyles = createThemedStyles((theme) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.lg,
+    // On Android, a `borderWidth` that is removed becomes NaN, which clips the whole view.
+    borderWidth: 0,
     overflow: 'hidden',
   },
   unselected: { backgroundColor: theme.card, borderWidth: 1, borderColor: theme.border },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, IconButton, ListRow, Row, type IconName } from '@/components/ui';
+import { AppText, IconButton, ListRow, LiveRegion, Row, type IconName } from '@/components/ui';
 import { useServices } from '@/hooks/useRuntime';
 
 interface StepperRowProps {
@@ -23,6 +23,7 @@ export function StepperRow({
 }: StepperRowProps): ReactElement {
   const { haptics } = useServices();
   const noun = rowProps.title.toLowerCase();
+  const valueLabel = `${rowProps.title}: ${value || 'not set'}`;
 
   function changeValue(step: number): void {
     haptics.playSelection();
@@ -33,7 +34,7 @@ export function StepperRow({
     <ListRow
       {...rowProps}
       trailing={
-        <Row gap="xs" role="group" aria-label={`${rowProps.title}: ${value || 'not set'}`}>
+        <Row gap="xs" role="group" aria-label={valueLabel}>
           <IconButton
             icon="remove"
             label={`Fewer ${noun}`}
@@ -41,9 +42,11 @@ export function StepperRow({
             isDisabled={value <= minValue}
             onPress={() => changeValue(-1)}
           />
-          <AppText variant="display22" align="center" aria-live="polite" style={styles.value}>
-            {value || '–'}
-          </AppText>
+          <LiveRegion announcement={valueLabel} style={styles.value}>
+            <AppText variant="display22" align="center">
+              {value || '–'}
+            </AppText>
+          </LiveRegion>
           <IconButton
             icon="add"
             label={`More ${noun}`}

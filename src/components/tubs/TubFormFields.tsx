@@ -21,7 +21,7 @@ export function TubFormFields({ control, sanitizerNotice }: TubFormFieldsProps):
         label="Name"
         placeholder="For example, Garden tub"
         autoComplete="off"
-        returnKeyType="done"
+        returnKeyType="next"
       />
       <VolumeField control={control} />
       <SanitizerField control={control} />

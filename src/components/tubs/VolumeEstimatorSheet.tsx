@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import {
   AppText,
   Button,
   ChoiceGroup,
   Column,
+  LiveRegion,
   NumericField,
   Row,
   Sheet,
@@ -51,6 +53,8 @@ export function VolumeEstimatorSheet({
   const litres = estimateVolume(measurements, units);
   const errorMessage = findEstimateError(measurements, units);
   const isAccepted = isVolumeAccepted(litres);
+  const advice = errorMessage ?? 'Enter each measurement to see the volume.';
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   return (
     <Sheet title="Estimate volume" isVisible={isVisible} onClose={onClose}>
@@ -60,7 +64,8 @@ export function VolumeEstimatorSheet({
         value={shape}
         onChange={(nextShape) => setMeasurements({ ...measurements, shape: nextShape })}
       />
-      <TubDiagram shape={shape} />
+      {/* With the keyboard open, the diagram would push the fields out of view. */}
+      {!isKeyboardVisible && <TubDiagram shape={shape} />}
       <AppText variant="small" color="secondary">
         Measure inside the tub, at the waterline, in {LENGTH_UNIT_NAMES[units]}. For the average
         depth, go halfway between the depth over a seat and the depth at the deepest part.
@@ -73,6 +78,7 @@ export function VolumeEstimatorSheet({
             </AppText>
             <NumericField
               label={getDimensionLabel(dimension, shape)}
+              returnKeyType={dimension === 'depth' ? 'done' : 'next'}
               value={measurements[dimension]}
               onChangeText={(text) => setMeasurements({ ...measurements, [dimension]: text })}
               frameStyle={styles.field}
@@ -80,24 +86,24 @@ export function VolumeEstimatorSheet({
           </Column>
         ))}
       </Row>
-      <Row justify="space-between" aria-live="polite" style={styles.result}>
+      <LiveRegion
+        announcement={isAccepted ? formatVolume(litres, units) : advice}
+        justify="center"
+        style={styles.result}
+      >
         {isAccepted ? (
-          <>
+          <Row justify="space-between">
             <AppText color="secondary" style={styles.resultText}>
               Your tub holds about
             </AppText>
             <AppText variant="display26">{formatVolume(litres, units)}</AppText>
-          </>
+          </Row>
         ) : (
-          <AppText
-            variant="small"
-            color={errorMessage ? 'amber' : 'secondary'}
-            style={styles.resultText}
-          >
-            {errorMessage ?? 'Enter each measurement to see the volume.'}
+          <AppText variant="small" color={errorMessage ? 'amber' : 'secondary'}>
+            {advice}
           </AppText>
         )}
-      </Row>
+      </LiveRegion>
       <Button label="Use this volume" isDisabled={!isAccepted} onPress={() => onApply(litres)} />
     </Sheet>
   );

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   AppText,
   Button,
@@ -29,16 +29,11 @@ const UNIT_CHOICES: Choice<Units>[] = [
 export function VolumeField({ control }: { control: TubFormControl }): ReactElement {
   const [isEstimatorVisible, setIsEstimatorVisible] = useState(false);
   const {
-    field: { value: volume, onChange, onBlur },
+    field: { ref, value: volume, onChange, onBlur },
     fieldState: { error, isTouched },
   } = useController({ control, name: 'volume' });
   // Choosing the unit before typing validates an empty field, which is no mistake yet.
   const errorMessage = isTouched || volume.text !== '' ? error?.message : undefined;
-
-  function openEstimator(): void {
-    Keyboard.dismiss();
-    setIsEstimatorVisible(true);
-  }
 
   function applyEstimate(litres: number): void {
     onChange(createVolumeInput(litres, volume.units));
@@ -51,6 +46,7 @@ export function VolumeField({ control }: { control: TubFormControl }): ReactElem
       <Card style={styles.card}>
         <Column gap="xs">
           <NumericField
+            ref={ref}
             label="Water volume"
             size="large"
             placeholder="0"
@@ -81,7 +77,7 @@ export function VolumeField({ control }: { control: TubFormControl }): ReactElem
             <Button
               label="Help me estimate"
               variant="link"
-              onPress={openEstimator}
+              onPress={() => setIsEstimatorVisible(true)}
               style={styles.link}
             />
           </Row>

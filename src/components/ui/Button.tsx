@@ -98,6 +98,8 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: RADIUS.pill,
     alignItems: 'center',
     justifyContent: 'center',
+    // On Android, a `borderWidth` that is removed becomes NaN, which clips the whole view.
+    borderWidth: 0,
     overflow: 'hidden',
   },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg },

@@ -6,6 +6,7 @@ import { Column } from './Layout';
 import { Sheet } from './Sheet';
 
 interface ConfirmRequest extends ConfirmOptions {
+  sequence: number;
   resolve: (isConfirmed: boolean) => void;
 }
 
@@ -16,7 +17,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 
   const requestConfirmation: RequestConfirmation = (options) =>
     new Promise((resolve) => {
-      setRequest({ ...options, resolve });
+      setRequest((previous) => ({ ...options, sequence: (previous?.sequence ?? 0) + 1, resolve }));
       setIsVisible(true);
     });
 
@@ -28,8 +29,14 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
   return (
     <ConfirmContext value={requestConfirmation}>
       {children}
+      {/* Keyed by request, because a modal that iOS has dropped is never presented again. */}
       {request && (
-        <Sheet title={request.title} isVisible={isVisible} onClose={() => answerRequest(false)}>
+        <Sheet
+          key={request.sequence}
+          title={request.title}
+          isVisible={isVisible}
+          onClose={() => answerRequest(false)}
+        >
           <AppText color="secondary">{request.message}</AppText>
           <Column gap="sm">
             <Button

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { useServices } from '@/hooks/useRuntime';
 import type { DatePickerProps } from '@/services/platform/types';
 import type { IconName } from './Icon';
@@ -13,14 +14,15 @@ interface DateTimeRowProps extends Omit<DatePickerProps, 'onClose'> {
 export function DateTimeRow({ icon, valueText, ...pickerProps }: DateTimeRowProps): ReactElement {
   const { DatePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
+
+  function togglePicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  }
+
   return (
     <>
-      <ListRow
-        icon={icon}
-        title={pickerProps.label}
-        value={valueText}
-        onPress={() => setIsOpen(!isOpen)}
-      />
+      <ListRow icon={icon} title={pickerProps.label} value={valueText} onPress={togglePicker} />
       {isOpen && <DatePicker {...pickerProps} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -3,16 +3,19 @@ import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Layout';
+import { LiveRegion } from './LiveRegion';
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
   if (!message) return null;
   return (
-    <Row gap="xs" align="flex-start" role="alert" aria-live="polite">
-      <Icon name="alert-circle" size={17} color="red" />
-      <AppText variant="small" color="red" style={styles.message}>
-        {message}
-      </AppText>
-    </Row>
+    <LiveRegion role="alert" announcement={message}>
+      <Row gap="xs" align="flex-start">
+        <Icon name="alert-circle" size={17} color="red" />
+        <AppText variant="small" color="red" style={styles.message}>
+          {message}
+        </AppText>
+      </Row>
+    </LiveRegion>
   );
 }
 

@@ -9,6 +9,7 @@ import { createThemedStyles, useTheme } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { LiveRegion } from './LiveRegion';
 
 interface FooterProps {
   children: ReactNode;
@@ -27,9 +28,11 @@ export function Footer({ children, hint }: FooterProps): ReactElement {
       <LinearGradient colors={[applyOpacity(background, 0), background]} style={styles.fade} />
       <View style={[styles.footer, { paddingBottom: bottomMargin }]}>
         {hint && (
-          <AppText variant="small" color="secondary" align="center" aria-live="polite">
-            {hint}
-          </AppText>
+          <LiveRegion announcement={hint}>
+            <AppText variant="small" color="secondary" align="center">
+              {hint}
+            </AppText>
+          </LiveRegion>
         )}
         <Row>
           <Column fill gap="sm">

@@ -17,16 +17,11 @@ interface HeaderProps {
   trailing?: ReactNode;
 }
 
-interface StackHeaderProps extends HeaderProps {
-  /** Replaces going back to the previous screen. */
-  onBack?: () => void;
-}
-
-export function StackHeader({ title, subtitle, trailing, onBack }: StackHeaderProps): ReactElement {
+export function StackHeader({ title, subtitle, trailing }: HeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
     <Row gap="md" style={styles.header}>
-      <IconButton icon="chevron-back" label="Back" onPress={onBack ?? navigation.goBack} />
+      <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
       <Column fill>
         <AppText
           variant="heading"

@@ -40,6 +40,8 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: RADIUS.pill,
     alignItems: 'center',
     justifyContent: 'center',
+    // On Android, a `borderWidth` that is removed becomes NaN.
+    borderWidth: 0,
   },
   card: { backgroundColor: theme.card, borderWidth: 1, borderColor: theme.border },
   raised: { backgroundColor: theme.raised },

@@ -1,15 +1,25 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   type StyleProp,
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import type { Tone } from '@/theme/colors';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { applyOpacity, type Tone } from '@/theme/colors';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import { Row } from './Layout';
+
+/** Android paints `selectionColor` as given, so an opaque one would hide the selected text. */
+const SELECTION_OPACITY = Platform.OS === 'android' ? 0.35 : 1;
+
+const NEXT_FIELD_PROPS: TextInputProps = {
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
 
 export interface InputFrameProps extends TextInputProps {
   label: string;
@@ -22,7 +32,10 @@ export interface InputFrameProps extends TextInputProps {
   frameStyle?: StyleProp<ViewStyle>;
 }
 
-/** The bordered text input that TextField and NumericField share. */
+/**
+ * The bordered text input that TextField and NumericField share. With `returnKeyType="next"`, the
+ * return key focuses the following field. On iOS, a `returnKeyType` adds that key to a number pad.
+ */
 export function InputFrame({
   label,
   tone,
@@ -30,12 +43,14 @@ export function InputFrame({
   trailing,
   frameStyle,
   style,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   ...inputProps
 }: InputFrameProps): ReactElement {
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const accentColor = theme.tones.accent.mark;
   const borderTone = tone ?? (isFocused ? 'accent' : undefined);
   const borderColor = borderTone ? theme.tones[borderTone].mark : theme.border;
   return (
@@ -46,7 +61,11 @@ export function InputFrame({
       <TextInput
         aria-label={label}
         placeholderTextColor={theme.secondaryText}
-        selectionColor={theme.tones.accent.mark}
+        selectionColor={applyOpacity(accentColor, SELECTION_OPACITY)}
+        selectionHandleColor={accentColor}
+        cursorColor={accentColor}
+        // While it is set, Android also selects on a layout change, so typing would lose a digit.
+        selectTextOnFocus={selectTextOnFocus && !isFocused}
         keyboardAppearance={theme.isDark ? 'dark' : 'light'}
         onFocus={(event) => {
           setIsFocused(true);
@@ -57,6 +76,7 @@ export function InputFrame({
           onBlur?.(event);
         }}
         style={[styles.input, { color: theme.text }, style]}
+        {...(inputProps.returnKeyType === 'next' && NEXT_FIELD_PROPS)}
         {...inputProps}
       />
       {trailing}

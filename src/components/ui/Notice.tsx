@@ -6,6 +6,7 @@ import { useTheme } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
+import { LiveRegion } from './LiveRegion';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   accent: 'information-circle',
@@ -35,10 +36,9 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { tint } = useTheme().tones[tone];
-  return (
+  const notice = (
     <Row
       align="flex-start"
-      role={tone === 'red' ? 'alert' : undefined}
       style={isPlain ? styles.plain : [styles.tinted, { backgroundColor: tint }]}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={18} color={tone} />
@@ -50,6 +50,12 @@ export function Notice({
         {children}
       </Column>
     </Row>
+  );
+  if (tone !== 'red') return notice;
+  return (
+    <LiveRegion role="alert" announcement={title ? `${title}. ${message}` : message}>
+      {notice}
+    </LiveRegion>
   );
 }
 

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -19,6 +19,11 @@ interface SheetProps {
 export function Sheet({ title, isVisible, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
   return (
     <Modal
       visible={isVisible}
@@ -34,7 +39,7 @@ export function Sheet({ title, isVisible, onClose, children }: SheetProps): Reac
         behavior="padding"
         style={[styles.container, { paddingTop: insets.top + SPACING.lg }]}
       >
-        <View style={styles.sheet}>
+        <View collapsable={false} onAccessibilityEscape={onClose} style={styles.sheet}>
           <Row style={styles.header}>
             <AppText variant="display22" role="heading" style={styles.title}>
               {title}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useBottomMargin } from '@/hooks/useBottomClearance';
 import { PAGE_MARGIN, RADIUS, SPACING, TAB_BAR } from '@/theme/metrics';
@@ -26,11 +27,14 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
+  // The library avoids the keyboard only on iOS, and never the Footer above it.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const bottomMargin = Math.max(useBottomMargin(), keyboardHeight);
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={useBottomMargin() + TAB_BAR.height + SPACING.md}
+      bottomOffset={bottomMargin + TAB_BAR.height + SPACING.md}
     />
   );
 }

@@ -18,6 +18,7 @@ export { IconButton } from './IconButton';
 export { Column, Row } from './Layout';
 export { ListGroup } from './ListGroup';
 export { ListRow } from './ListRow';
+export { LiveRegion } from './LiveRegion';
 export { Notice } from './Notice';
 export { NumericField, type NumericFieldProps } from './NumericField';
 export { Page } from './Page';

@@ -74,6 +74,7 @@ export function ReadingCard({
         <NumericField
           label={label}
           unit={range.unit}
+          returnKeyType="next"
           value={text}
           tone={error ? 'red' : reading?.status}
           onChangeText={onChange}

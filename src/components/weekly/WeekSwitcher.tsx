@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AppText, Column, IconButton, Row } from '@/components/ui';
+import { AppText, IconButton, LiveRegion, Row } from '@/components/ui';
 import { formatWeekAge } from '@/domain/weekly/weeks';
 import type { WeekSelection } from '@/hooks/useWeekSelection';
 
@@ -10,6 +10,7 @@ interface WeekSwitcherProps {
 }
 
 export function WeekSwitcher({ selection, tubName, now }: WeekSwitcherProps): ReactElement {
+  const weekAge = formatWeekAge(selection.weekStart, now);
   return (
     <Row>
       <IconButton
@@ -18,14 +19,14 @@ export function WeekSwitcher({ selection, tubName, now }: WeekSwitcherProps): Re
         isDisabled={!selection.hasEarlierWeek}
         onPress={() => selection.moveSelection(-1)}
       />
-      <Column fill>
-        <AppText variant="bodyStrong" align="center" aria-live="polite">
-          {formatWeekAge(selection.weekStart, now)}
+      <LiveRegion fill announcement={weekAge}>
+        <AppText variant="bodyStrong" align="center">
+          {weekAge}
         </AppText>
         <AppText variant="small" color="secondary" align="center" numberOfLines={1}>
           {tubName}
         </AppText>
-      </Column>
+      </LiveRegion>
       <IconButton
         icon="chevron-forward"
         label="Next week"

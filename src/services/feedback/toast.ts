@@ -1,9 +1,15 @@
 import Toast from 'react-native-toast-message';
+import { announceOnIos } from './announceOnIos';
 
 const MIN_VISIBLE_MS = 3000;
 const VISIBLE_MS_PER_CHARACTER = 70;
 
+export const SAVE_FAILURE_MESSAGE =
+  "That couldn't be saved. Free up some space on your phone and try again.";
+
+/** An open Sheet covers the toast. */
 export function showToast(message: string, type: 'success' | 'error' = 'success'): void {
+  announceOnIos(message);
   Toast.show({
     type,
     text1: message,
@@ -17,7 +23,7 @@ export async function awaitSave(write: Promise<unknown>): Promise<boolean> {
     await write;
     return true;
   } catch {
-    showToast("That couldn't be saved. Free up some space on your phone and try again.", 'error');
+    showToast(SAVE_FAILURE_MESSAGE, 'error');
     return false;
   }
 }
