@@ -27,6 +27,7 @@ BEGIN
   WHERE CASE
     WHEN field.key IN ('productId', 'bromineProductId') THEN field.value NOT IN (SELECT id FROM products)
     WHEN field.key = 'guideId' THEN field.value NOT IN (SELECT id FROM guides)
+    WHEN field.key = 'taskId' THEN field.value NOT IN (SELECT id FROM care_tasks)
     WHEN field.key = 'problemId' THEN field.value NOT IN (SELECT id FROM problem_guides)
     WHEN field.key = 'nodeId' THEN NOT body -> 1 @> jsonb_build_array(jsonb_build_object('id', field.value))
   END
@@ -54,7 +55,7 @@ BEGIN
        FOR EACH STATEMENT EXECUTE FUNCTION replace_content_version()', table_name);
   END LOOP;
 
-  FOREACH table_name IN ARRAY ARRAY['products', 'guides', 'problem_guides'] LOOP
+  FOREACH table_name IN ARRAY ARRAY['products', 'guides', 'problem_guides', 'care_tasks'] LOOP
     EXECUTE format(
       'CREATE CONSTRAINT TRIGGER check_content_references AFTER INSERT OR UPDATE OR DELETE ON %I
        DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION check_content_references()', table_name);

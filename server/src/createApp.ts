@@ -60,7 +60,7 @@ export function createApp({ config, logger, ...dependencies }: AppDependencies):
   app.use('/health', createHealthRouter(database));
   app.use('/auth', createAuthRouter({ ...dependencies, rateLimits, requireSession }));
   app.use('/sync', requireSession, createSyncRouter(database.$client));
-  app.use('/content', requireSession, createContentRouter(database));
+  app.use('/content', requireSession, createContentRouter(database, logger));
   app.use('/account', requireSession, createAccountRouter(database, rateLimits));
   for (const resource of RESOURCES) {
     app.use(`/${resource.entity}`, requireSession, createRecordRouter(database.$client, resource));

@@ -1,16 +1,10 @@
-import { z } from 'zod';
-import type { Database } from '../../database/connection';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { CONTENT_TABLES, readContentRows } from './contentTables';
-import { contentSchema, type Content } from './schemas';
+import { parseContent } from './parseContent';
+import type { Content } from './schemas';
 
-export function parseContent(input: unknown): Content {
-  const result = contentSchema.safeParse(input);
-  if (!result.success) throw new Error(`Invalid content:\n${z.prettifyError(result.error)}`);
-  return result.data;
-}
-
-/** Reads all content tables from one snapshot. Throws when a row does not match its schema. */
-export function loadContent(database: Database): Promise<Content> {
+/** Reads all content tables from one snapshot. Throws `InvalidContentError` after an invalid edit. */
+export function loadContent(database: NodePgDatabase): Promise<Content> {
   return database.transaction(
     async (transaction) => {
       const content: Record<string, unknown> = {};

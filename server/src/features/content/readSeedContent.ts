@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { getTableName } from 'drizzle-orm';
 import { CONTENT_TABLES } from './contentTables';
-import { parseContent } from './loadContent';
+import { parseContent } from './parseContent';
 import type { Content } from './schemas';
 
 /** Reads one file for each table, named after it: parameter_ranges from parameter-ranges.json. */

@@ -1,7 +1,8 @@
 import { Router } from 'express';
+import type { Logger } from 'pino';
 import type { Database } from '../../database/connection';
 import { computeSha256 } from '../auth/hashing';
-import { loadContent } from './loadContent';
+import { publishContent } from './publishContent';
 import { contentVersion } from './tables';
 
 interface ContentDocument {
@@ -10,7 +11,7 @@ interface ContentDocument {
   hash: string;
 }
 
-export function createContentRouter(database: Database): Router {
+export function createContentRouter(database: Database, logger: Logger): Router {
   const findVersion = database.select().from(contentVersion).prepare('find_content_version');
   let cachedDocument: ContentDocument | undefined;
 
@@ -18,7 +19,7 @@ export function createContentRouter(database: Database): Router {
   async function getDocument(): Promise<ContentDocument> {
     const [row] = await findVersion.execute();
     if (cachedDocument && cachedDocument.version === row?.version) return cachedDocument;
-    const json = JSON.stringify(await loadContent(database));
+    const json = await publishContent(database, logger);
     cachedDocument = { version: row?.version, json, hash: computeSha256(json) };
     return cachedDocument;
   }

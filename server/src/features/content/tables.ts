@@ -170,3 +170,9 @@ export const contentSeeds = pgTable(
 export const contentVersion = pgTable('content_version', {
   version: uuid('version').notNull().defaultRandom(),
 });
+
+/** One row: the last valid content, which is served while the content tables are invalid. */
+export const publishedContent = pgTable('published_content', {
+  id: integer('id').primaryKey().default(1),
+  json: text('json').notNull(),
+});
