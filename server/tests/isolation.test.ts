@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { createDeletion, createTreeUpserts, createUpsert, FUTURE } from './support/records';
 import { setUpTestApi } from './support/testApi';
-import type { TestClient } from './support/TestClient';
+import { TestClient } from './support/TestClient';
 
 const api = await setUpTestApi();
 const owner = await api.registerUser();
@@ -52,6 +52,17 @@ it.each(['tests', 'plans', 'completions', 'doses'] as const)(
       .expect(404);
   },
 );
+
+it('gives each of several concurrent requests its own session', async () => {
+  const unknown = new TestClient(api.url, { ...owner.session, token: 'unknown-token' });
+  const callers = Array.from({ length: 10 }, () => [unknown, other, owner]).flat();
+
+  const responses = await Promise.all(
+    callers.map((caller) => caller.sendRequest('get', `/tubs/${tree.tubs.id}`)),
+  );
+
+  expect(responses.map(({ status }) => status)).toEqual(Array(10).fill([401, 404, 200]).flat());
+});
 
 describe('/sync', () => {
   it("pulls only the caller's records", async () => {

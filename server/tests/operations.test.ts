@@ -1,7 +1,7 @@
 import pg from 'pg';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { runMaintenanceQuery } from './support/database';
-import { startInbox } from './support/inbox';
+import { runMaintenanceQuery, terminateConnections } from './support/database';
+import { REJECTED_RECIPIENT, startInbox } from './support/inbox';
 import { createTest, createTub, createUpsert } from './support/records';
 import { setUpTestApi } from './support/testApi';
 import { PASSWORD } from './support/TestClient';
@@ -13,10 +13,7 @@ async function setDatabaseAvailable(isAvailable: boolean) {
   await runMaintenanceQuery(`ALTER DATABASE ${database.name} ALLOW_CONNECTIONS ${isAvailable}`);
   if (isAvailable) return;
   onTestFinished(() => setDatabaseAvailable(true));
-  await runMaintenanceQuery(
-    'SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = $1',
-    [database.name],
-  );
+  await terminateConnections(database.name);
 }
 
 /** Makes every write wait until the returned connection commits. */
@@ -33,9 +30,22 @@ function waitUntilBlocked() {
   return vi.waitUntil(async () => (await database.query(text, [database.name])).length > 0, 30_000);
 }
 
+it('answers /health with 200 while the database is reachable', async () => {
+  await api.request.get('/health').expect(200, { status: 'ok' });
+});
+
+it('sets the security and cache headers', async () => {
+  const { headers } = await api.request.get('/health');
+
+  expect(headers).toMatchObject({
+    'cache-control': 'no-store',
+    'strict-transport-security': expect.stringContaining('max-age='),
+    'x-content-type-options': 'nosniff',
+  });
+});
+
 describe('a database outage', () => {
   it('makes /health answer 503', async () => {
-    await api.request.get('/health').expect(200, { status: 'ok' });
     await setDatabaseAvailable(false);
 
     await api.request.get('/health').expect(503);
@@ -93,16 +103,44 @@ describe('the log', () => {
     expect(instance.getLog()).toMatch(/ECONNREFUSED.*Background task failed/);
   });
 
-  it('holds no email, password, token or reset code', async () => {
+  it('holds no email that the SMTP server quotes in a rejection', async () => {
+    const client = await api.registerUser({ email: REJECTED_RECIPIENT });
+
+    await api.requestResetCode(client.email);
+
+    expect(api.getLog()).toMatch(/RCPT TO with 550.*Background task failed/);
+    expect(api.getLog()).not.toContain(client.email);
+  });
+
+  it('has the method, path and status of a request, without its query', async () => {
+    const instance = await api.startInstance();
+
+    await instance.request.get('/tests?limit=1');
+
+    expect(JSON.parse(instance.getLog())).toMatchObject({
+      method: 'GET',
+      path: '/tests',
+      status: 401,
+    });
+  });
+
+  it('holds no email, password, token, reset code or note', async () => {
     const instance = await api.startInstance();
     const client = await instance.registerUser();
     const code = await instance.requestResetCode(client.email);
-    await client.sync();
+    const { tubs } = await client.saveTubTree();
+    await client.pushMutations(createUpsert('tests', createTest(tubs, { notes: 'saved note' })));
+    await instance.request
+      .post('/auth/reset-confirm')
+      .send({ email: client.email, code, password: PASSWORD })
+      .expect(200);
     await instance.request.post('/auth/login').type('json').send(`{"password":"${PASSWORD}`);
 
     expect(instance.getLog()).toContain('/auth/login');
     expect(instance.getLog()).not.toMatch(
-      new RegExp([client.email, PASSWORD, client.session.token, `\\b${code}\\b`].join('|')),
+      new RegExp(
+        [client.email, PASSWORD, client.session.token, 'saved note', `\\b${code}\\b`].join('|'),
+      ),
     );
   });
 

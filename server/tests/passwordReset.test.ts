@@ -30,10 +30,15 @@ function advanceTime(interval: string) {
   ]);
 }
 
-it('replaces the password', async () => {
+it('invalidates the old password', async () => {
   await confirmReset().expect(200);
 
   await api.logIn(client.email).expect(401);
+});
+
+it('sets the new password', async () => {
+  await confirmReset().expect(200);
+
   await api.logIn(client.email, NEW_PASSWORD).expect(200);
 });
 

@@ -1,7 +1,14 @@
 import { beforeEach, expect, it } from 'vitest';
 import { REVISIONS_PER_PULL } from '../src/features/sync/pullChanges';
 import { MAX_MUTATION_COUNT } from '../src/features/sync/schemas';
-import { createTest, createTreeUpserts, createTubTree, createUpsert } from './support/records';
+import {
+  createDeletion,
+  createTest,
+  createTreeUpserts,
+  createTubTree,
+  createUpsert,
+  FUTURE,
+} from './support/records';
 import { setUpTestApi } from './support/testApi';
 import { TestClient } from './support/TestClient';
 
@@ -21,6 +28,36 @@ it("returns the caller's own writes unchanged", async () => {
   expect(changes).toEqual(mutations.map(({ mutationId, ...change }) => change));
 });
 
+it('returns the same changes to the writer and to another device', async () => {
+  const { tubs, tests, doses } = await client.saveTubTree();
+  const { cursor } = await client.sync();
+
+  const written = await client.sync(
+    [
+      createUpsert('doses', { ...doses, amount: 5 }),
+      createUpsert('tubs', { ...tubs, name: 'Renamed', seats: 4, updatedAt: FUTURE }, ['name']),
+      createDeletion('tests', tests),
+      createUpsert('doses', { ...doses, amount: 7.5, unknownField: true }),
+    ],
+    cursor,
+  );
+
+  const pulled = await client.sync([], cursor);
+  expect(written).toMatchObject({ cursor: pulled.cursor, hasMore: false });
+  expect(written.changes).toEqual(pulled.changes);
+});
+
+it("returns another device's write before the caller's own", async () => {
+  const { tubs } = await client.saveTubTree();
+  const { cursor } = await client.sync();
+  const [otherTest, ownTest] = [createTest(tubs), createTest(tubs)];
+  await client.pushMutations(createUpsert('tests', otherTest));
+
+  const { changes } = await client.sync([createUpsert('tests', ownTest)], cursor);
+
+  expect(changes).toMatchObject([{ record: otherTest }, { record: ownTest }]);
+});
+
 it('returns nothing at the current cursor', async () => {
   await client.saveTubTree();
   const { cursor } = await client.sync();
@@ -28,7 +65,8 @@ it('returns nothing at the current cursor', async () => {
   expect(await client.sync([], cursor)).toMatchObject({ changes: [], cursor, hasMore: false });
 });
 
-it('pages a long history without a gap or a duplicate', async () => {
+/** Saves a tub with one test more than a page holds. `cursor` precedes the tests. */
+async function saveLongHistory() {
   const { tubs } = await client.saveTubTree();
   const { cursor } = await client.sync();
   const mutations = Array.from({ length: REVISIONS_PER_PULL + 1 }, () =>
@@ -37,6 +75,11 @@ it('pages a long history without a gap or a duplicate', async () => {
   for (let start = 0; start < mutations.length; start += MAX_MUTATION_COUNT) {
     await client.sync(mutations.slice(start, start + MAX_MUTATION_COUNT), cursor + start);
   }
+  return { tubs, mutations, cursor };
+}
+
+it('pages a long history without a gap or a duplicate', async () => {
+  const { mutations, cursor } = await saveLongHistory();
 
   const firstPage = await client.sync([], cursor);
   const secondPage = await client.sync([], firstPage.cursor);
@@ -45,6 +88,14 @@ it('pages a long history without a gap or a duplicate', async () => {
   expect([...firstPage.changes, ...secondPage.changes]).toMatchObject(
     mutations.map(({ record }) => ({ record })),
   );
+});
+
+it("pages the tombstones of the caller's own deletion", async () => {
+  const { tubs, mutations, cursor } = await saveLongHistory();
+
+  const { changes } = await client.sync([createDeletion('tubs', tubs)], cursor + mutations.length);
+
+  expect(changes).toHaveLength(REVISIONS_PER_PULL);
 });
 
 it('starts over when the cursor is ahead of the server', async () => {

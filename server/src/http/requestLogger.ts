@@ -1,17 +1,17 @@
-import type { Request, RequestHandler, Response } from 'express';
+import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { pinoHttp } from 'pino-http';
 
 /** Logs the method, path, status and duration. Headers, queries and bodies can hold secrets. */
 export function createRequestLogger(logger: Logger): RequestHandler {
-  return pinoHttp<Request, Response>({
-    logger,
-    wrapSerializers: false,
-    serializers: {
-      req: ({ method, originalUrl }: Request) => ({ method, path: originalUrl.split('?')[0] }),
-      res: ({ statusCode }: Response) => ({ statusCode }),
-      // The error handler logs the cause. pino-http's own error only repeats the status.
-      err: () => undefined,
-    },
-  });
+  return ({ method, path }, response, next) => {
+    const startMs = performance.now();
+    response.on('close', () => {
+      const durationMs = Math.round(performance.now() - startMs);
+      logger.info(
+        { method, path, status: response.statusCode, durationMs },
+        response.writableFinished ? 'Request completed' : 'Request aborted',
+      );
+    });
+    next();
+  };
 }

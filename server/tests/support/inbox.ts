@@ -3,12 +3,17 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
+export const REJECTED_RECIPIENT = 'unknown-mailbox@example.com';
+
 /** A real SMTP listener on loopback that keeps what it receives. */
 export async function startInbox() {
   const messages: { recipients: string[]; source: string }[] = [];
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo({ address }, _session, callback) {
+      callback(address === REJECTED_RECIPIENT ? new Error(`<${address}>: No such user`) : null);
+    },
     async onData(stream, session, callback) {
       const recipients = session.envelope.rcptTo.map(({ address }) => address);
       messages.push({ recipients, source: await text(stream) });

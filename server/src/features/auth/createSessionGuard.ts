@@ -1,13 +1,12 @@
-import { and, eq, not, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { RequestHandler } from 'express';
 import type { Database } from '../../database/connection';
 import { HttpError } from '../../http/HttpError';
-import { users } from '../account/tables';
+import { createSessionLoader } from './createSessionLoader';
 import { computeSha256 } from './hashing';
-import { isSessionExpired } from './sessions';
 import { sessions } from './tables';
 
-export interface ActiveSession {
+interface ActiveSession {
   tokenHash: string;
   userId: string;
   /** The user's revision at the start of the request. */
@@ -26,23 +25,13 @@ export function createUnauthorizedError(): HttpError {
 }
 
 export function createSessionGuard(database: Database): RequestHandler {
-  const findSession = database
-    .select({
-      userId: users.id,
-      revision: users.revision,
-      // Renewing once an hour keeps a write out of nearly every request.
-      needsRenewal: sql<boolean>`${sessions.lastUsedAt} < now() - interval '1 hour'`,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), not(isSessionExpired)))
-    .prepare('find_session');
+  const sessionLoader = createSessionLoader(database.$client);
 
   return async (request, response, next) => {
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     if (!token) throw createUnauthorizedError();
     const tokenHash = computeSha256(token);
-    const [session] = await findSession.execute({ tokenHash });
+    const session = await sessionLoader.load(tokenHash);
     if (!session) throw createUnauthorizedError();
 
     if (session.needsRenewal) {
@@ -51,7 +40,11 @@ export function createSessionGuard(database: Database): RequestHandler {
         .set({ lastUsedAt: sql`now()` })
         .where(eq(sessions.tokenHash, tokenHash));
     }
-    response.locals.session = { tokenHash, userId: session.userId, revision: session.revision };
+    response.locals.session = {
+      tokenHash,
+      userId: session.userId,
+      revision: Number(session.revision),
+    };
     next();
   };
 }

@@ -8,11 +8,13 @@ import { sessions } from './tables';
 
 const TOKEN_BYTE_COUNT = 32;
 
-export const isSessionExpired = lte(sessions.lastUsedAt, sql`now() - interval '180 days'`);
+/** A PostgreSQL interval. */
+export const SESSION_IDLE_TIMEOUT = '180 days';
 
 export async function createSession(transaction: Transaction, user: UserRow): Promise<Session> {
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
-  await transaction.delete(sessions).where(and(eq(sessions.userId, user.id), isSessionExpired));
+  const isExpired = lte(sessions.lastUsedAt, sql`now() - ${SESSION_IDLE_TIMEOUT}::interval`);
+  await transaction.delete(sessions).where(and(eq(sessions.userId, user.id), isExpired));
   await transaction.insert(sessions).values({ tokenHash: computeSha256(token), userId: user.id });
   return {
     token,

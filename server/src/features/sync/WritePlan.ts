@@ -17,14 +17,22 @@ export const MAX_TUB_COUNT = 50;
 type Deletion = RecordReference & { tubId: string };
 type Revised<Value> = Value & { revision: number };
 
+interface Upsert {
+  entity: Entity;
+  record: object;
+  /** Stored with a tub, and not part of its record. */
+  fieldUpdatedAt?: StoredTub['fieldUpdatedAt'];
+}
+
 /** Applies mutations in memory, in order, and collects the rows that one statement then stores. */
 export class WritePlan {
   /** The highest revision taken so far. */
   revision: number;
   readonly newMutationIds: string[] = [];
   readonly tombstones: Revised<Deletion>[] = [];
+  readonly rejections = new Map<Mutation, HttpError>();
 
-  private readonly rowsByKey = new Map<string, { entity: Entity; row: Revised<object> }>();
+  private readonly upsertsByKey = new Map<string, Revised<Upsert>>();
   private readonly versionsByKey = new Map<string, RecordVersion>();
   private readonly childrenByParentKey = new Map<string, Deletion[]>();
   private readonly deletedKeys: Set<string>;
@@ -40,14 +48,24 @@ export class WritePlan {
   }
 
   listRows(entity: Entity): object[] {
-    return [...this.rowsByKey.values()]
-      .filter((entry) => entry.entity === entity)
-      .map(({ row }) => row);
+    return [...this.upsertsByKey.values()]
+      .filter((upsert) => upsert.entity === entity)
+      .map(({ record, fieldUpdatedAt, revision }) => ({ revision, fieldUpdatedAt, ...record }));
   }
 
-  /** Returns the reason when `mutation` is rejected. */
-  applyMutation(mutation: Mutation): HttpError | undefined {
-    if (this.appliedMutationIds.has(mutation.mutationId)) return undefined;
+  /** Returns the rows and tombstones in the shape and order of a pull. */
+  listChanges(): object[] {
+    return [...this.upsertsByKey.values(), ...this.tombstones]
+      .sort((first, second) => first.revision - second.revision)
+      .map((write) =>
+        'record' in write
+          ? { operation: 'upsert', entity: write.entity, record: write.record }
+          : { operation: 'delete', entity: write.entity, id: write.id, tubId: write.tubId },
+      );
+  }
+
+  applyMutation(mutation: Mutation): void {
+    if (this.appliedMutationIds.has(mutation.mutationId)) return;
 
     const previousRevision = this.revision;
     if (mutation.operation === 'delete') {
@@ -55,15 +73,18 @@ export class WritePlan {
       this.deleteRecord({ entity, id, tubId: entity === 'tubs' ? id : tubId });
     } else {
       const rejection = this.applyUpsert(mutation);
-      if (rejection) return rejection;
+      if (rejection) {
+        this.rejections.set(mutation, rejection);
+        return;
+      }
     }
     // A mutation that changed no row takes a revision too, so that a concurrent replay conflicts.
     this.revision = Math.max(this.revision, previousRevision + 1);
     this.appliedMutationIds.add(mutation.mutationId);
     this.newMutationIds.push(mutation.mutationId);
-    return undefined;
   }
 
+  /** Returns the reason when `mutation` is rejected. */
   private applyUpsert(mutation: UpsertMutation): HttpError | undefined {
     const { now } = this.state;
     const updatedAt = mutation.record.updatedAt > now ? now : mutation.record.updatedAt;
@@ -78,7 +99,8 @@ export class WritePlan {
       const merged = mergeTub(this.tubsById.get(version.id), incoming, mutation.changedFields);
       if (!merged) return undefined;
       this.tubsById.set(merged.id, merged);
-      this.writeRow(version, merged);
+      const { fieldUpdatedAt, ...tub } = merged;
+      this.writeRow(version, tub, fieldUpdatedAt);
     } else if (!stored || updatedAt >= stored.updatedAt) {
       this.writeRow(version, { ...mutation.record, updatedAt });
     }
@@ -116,12 +138,18 @@ export class WritePlan {
     return undefined;
   }
 
-  private writeRow(version: RecordVersion, record: object): void {
+  private writeRow(
+    version: RecordVersion,
+    record: object,
+    fieldUpdatedAt?: Upsert['fieldUpdatedAt'],
+  ): void {
     this.revision += 1;
     this.setVersion(version);
-    this.rowsByKey.set(formatRecordKey(version), {
+    this.upsertsByKey.set(formatRecordKey(version), {
       entity: version.entity,
-      row: { ...record, revision: this.revision },
+      record,
+      fieldUpdatedAt,
+      revision: this.revision,
     });
   }
 
@@ -139,7 +167,7 @@ export class WritePlan {
     if (this.deletedKeys.has(key)) return;
     this.deletedKeys.add(key);
     this.versionsByKey.delete(key);
-    this.rowsByKey.delete(key);
+    this.upsertsByKey.delete(key);
     if (entity === 'tubs') this.tubsById.delete(id);
 
     this.revision += 1;

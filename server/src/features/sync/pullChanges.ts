@@ -3,12 +3,13 @@ import { runPrepared } from '../../database/runPrepared';
 import { createUnauthorizedError } from '../auth/createSessionGuard';
 import { ENTITY_NAMES } from './entities';
 import { buildRecordFields, getEntityTableName } from './recordSql';
+import type { WritePlan } from './WritePlan';
 
 /** A revision belongs to at most one row, so this also bounds the changes in a response. */
 export const REVISIONS_PER_PULL = 2000;
 
-export interface Pull {
-  /** A JSON array of `Change`, built by PostgreSQL and sent on unparsed. */
+interface Pull {
+  /** A JSON array of `Change`, in order of revision. */
   changesJson: string;
   cursor: number;
   hasMore: boolean;
@@ -36,6 +37,22 @@ const PULL_QUERY = `
     FROM (${[...UPSERT_QUERIES, DELETION_QUERY].join(' UNION ALL ')}) changes
   ) AS changes
   FROM users WHERE id = $1`;
+
+/**
+ * A device that was up to date lacks only the rows of its own `plan`, so its pull needs no query.
+ * Returns undefined for any other `cursor`, and when the rows exceed one page.
+ */
+export function pullFromMemory(
+  cursor: number,
+  sessionRevision: number,
+  plan: WritePlan | undefined,
+): Pull | undefined {
+  if (!plan)
+    return cursor === sessionRevision ? { changesJson: '[]', cursor, hasMore: false } : undefined;
+  if (cursor !== plan.state.revision || plan.revision > cursor + REVISIONS_PER_PULL)
+    return undefined;
+  return { changesJson: JSON.stringify(plan.listChanges()), cursor: plan.revision, hasMore: false };
+}
 
 export async function pullChanges(
   client: Queryable,

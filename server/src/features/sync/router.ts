@@ -3,7 +3,7 @@ import type pg from 'pg';
 import { HttpError } from '../../http/HttpError';
 import { createValidationError, parseInput } from '../../http/parseInput';
 import { sendJsonWithRawField } from '../../http/sendJsonWithRawField';
-import { pullChanges, type Pull } from './pullChanges';
+import { pullChanges, pullFromMemory } from './pullChanges';
 import {
   mutationSchema,
   syncEnvelopeSchema,
@@ -11,25 +11,28 @@ import {
   type SyncResponse,
 } from './schemas';
 import { writeMutations } from './writeMutations';
+import type { WritePlan } from './WritePlan';
 
+/** `plan` is undefined when no input is a valid mutation. */
 async function pushMutations(
   pool: pg.Pool,
   userId: string,
   inputs: readonly { mutationId: string }[],
-): Promise<MutationResult[]> {
+): Promise<{ results: MutationResult[]; plan: WritePlan | undefined }> {
   const entries = inputs.map((input) => ({
     mutationId: input.mutationId,
     parsed: mutationSchema.safeParse(input),
   }));
   const mutations = entries.flatMap(({ parsed }) => parsed.data ?? []);
-  const rejections = await writeMutations(pool, { userId, mutations });
+  const plan = mutations.length > 0 ? await writeMutations(pool, { userId, mutations }) : undefined;
 
-  return entries.map(({ mutationId, parsed }) => {
+  const results = entries.map(({ mutationId, parsed }) => {
     const error = parsed.success
-      ? rejections.get(parsed.data)
+      ? plan?.rejections.get(parsed.data)
       : createValidationError(parsed.error);
     return { mutationId, status: error?.status ?? 200, error: error?.toJSON() };
   });
+  return { results, plan };
 }
 
 export function createSyncRouter(pool: pg.Pool): Router {
@@ -42,14 +45,12 @@ export function createSyncRouter(pool: pg.Pool): Router {
       });
     }
 
-    const results = await pushMutations(pool, userId, body.mutations);
+    const { results, plan } = await pushMutations(pool, userId, body.mutations);
 
     // A cursor is ahead of the server after a restore from backup. Starting over skips no row.
     const cursor = body.cursor > revision ? 0 : body.cursor;
-    const isUpToDate = cursor === revision && results.length === 0;
-    const { changesJson, ...page }: Pull = isUpToDate
-      ? { changesJson: '[]', cursor, hasMore: false }
-      : await pullChanges(pool, userId, cursor);
+    const { changesJson, ...page } =
+      pullFromMemory(cursor, revision, plan) ?? (await pullChanges(pool, userId, cursor));
 
     const fields: Omit<SyncResponse, 'changes'> = {
       results,

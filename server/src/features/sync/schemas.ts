@@ -73,7 +73,7 @@ export const mutationSchema = z
   ])
   .meta({ id: 'Mutation' });
 
-export const changeSchema = z
+const changeSchema = z
   .union([
     settingsUpsertSchema,
     tubUpsertSchema,
@@ -86,7 +86,7 @@ export const changeSchema = z
   ])
   .meta({ id: 'Change' });
 
-export const mutationResultSchema = z
+const mutationResultSchema = z
   .object({
     mutationId: z.string(),
     status: z.int().meta({

@@ -1,47 +1,41 @@
 import type pg from 'pg';
 import type { Queryable } from '../../database/connection';
-import type { HttpError } from '../../http/HttpError';
 import { commitWritePlan } from './commitWritePlan';
 import { loadWriteState } from './loadWriteState';
 import type { Mutation } from './schemas';
 import { WritePlan } from './WritePlan';
 
-export interface WriteRequest {
+interface WriteRequest {
   userId: string;
   mutations: readonly Mutation[];
   /** Throws the first rejection and writes nothing, instead of writing the other mutations. */
   isAtomic?: boolean;
 }
 
-/** Holds an entry for each rejected mutation. */
-export type Rejections = Map<Mutation, HttpError>;
-
 /** Returns undefined when a concurrent write of the same user came first. */
 async function attemptWrite(
   client: Queryable,
   { userId, mutations, isAtomic }: WriteRequest,
-): Promise<Rejections | undefined> {
+): Promise<WritePlan | undefined> {
   const plan = new WritePlan(await loadWriteState(client, userId, mutations));
-  const rejections: Rejections = new Map();
-  for (const mutation of mutations) {
-    const rejection = plan.applyMutation(mutation);
-    if (rejection && isAtomic) throw rejection;
-    if (rejection) rejections.set(mutation, rejection);
-  }
+  mutations.forEach((mutation) => plan.applyMutation(mutation));
+  const [firstRejection] = plan.rejections.values();
+  if (isAtomic && firstRejection) throw firstRejection;
+
   const hasWrites = plan.revision > plan.state.revision;
-  return !hasWrites || (await commitWritePlan(client, plan)) ? rejections : undefined;
+  return !hasWrites || (await commitWritePlan(client, plan)) ? plan : undefined;
 }
 
-async function writeUnderLock(pool: pg.Pool, request: WriteRequest): Promise<Rejections> {
+async function writeUnderLock(pool: pg.Pool, request: WriteRequest): Promise<WritePlan> {
   const client = await pool.connect();
   try {
     await client.query('BEGIN');
     await client.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [request.userId]);
-    const rejections = await attemptWrite(client, request);
-    if (!rejections) throw new Error('users.revision changed while the row was locked');
+    const plan = await attemptWrite(client, request);
+    if (!plan) throw new Error('users.revision changed while the row was locked');
     await client.query('COMMIT');
     client.release();
-    return rejections;
+    return plan;
   } catch (error) {
     // Destroying the connection rolls the transaction back.
     client.release(true);
@@ -53,7 +47,6 @@ async function writeUnderLock(pool: pg.Pool, request: WriteRequest): Promise<Rej
  * The only write path for synced records. The first attempt is optimistic and costs two round
  * trips. After a conflict, the second holds the user's row lock from the start and cannot conflict.
  */
-export async function writeMutations(pool: pg.Pool, request: WriteRequest): Promise<Rejections> {
-  if (request.mutations.length === 0) return new Map();
+export async function writeMutations(pool: pg.Pool, request: WriteRequest): Promise<WritePlan> {
   return (await attemptWrite(pool, request)) ?? writeUnderLock(pool, request);
 }
