@@ -1,8 +1,9 @@
-import { findOutdatedReason, listPlanSteps, listRemainingSteps } from '@/domain/plan/planProgress';
+import { findOutdatedReason } from '@/domain/plan/findOutdatedReason';
+import { listPlanSteps, listRemainingSteps } from '@/domain/plan/planProgress';
+import { findRunningWait, type RunningWait } from '@/domain/plan/runningWait';
 import type { ActionPlan, PlanStep, WaterTest } from '@/domain/types';
-import { useContent } from './useAccount';
-import { useActiveTub, useTubRecords } from './useActiveTub';
-import { useNow } from './useRuntime';
+import { useTubRecords } from './useActiveTub';
+import { useWaterState } from './useWaterState';
 
 export interface PlanDetails {
   plan: ActionPlan;
@@ -12,22 +13,24 @@ export interface PlanDetails {
   remainingSteps: PlanStep[];
   /** Present when the remaining steps need a new test first. */
   outdatedReason: string | undefined;
+  /** The tub's running wait, which a dose from another screen may have started. */
+  wait: RunningWait | undefined;
 }
 
 /** Returns undefined when the plan or its test does not exist. */
 export function usePlanDetails(planId: string | undefined): PlanDetails | undefined {
-  const tub = useActiveTub();
-  const content = useContent();
-  const now = useNow();
+  const water = useWaterState();
+  const tubSteps = useTubRecords('steps');
   const plan = useTubRecords('plans').find(({ id }) => id === planId);
   const test = useTubRecords('tests').find(({ id }) => id === plan?.testId);
-  const steps = listPlanSteps(useTubRecords('steps'), planId);
+  const steps = listPlanSteps(tubSteps, planId);
   if (!plan || !test) return undefined;
 
   const remainingSteps = plan.status === 'open' ? listRemainingSteps(steps) : [];
   const outdatedReason =
     remainingSteps.length > 0
-      ? findOutdatedReason({ test, planSteps: steps, tub, content, now })
+      ? findOutdatedReason({ ...water, test, planSteps: steps })
       : undefined;
-  return { plan, test, steps, remainingSteps, outdatedReason };
+  const wait = findRunningWait({ ...water, steps: tubSteps });
+  return { plan, test, steps, remainingSteps, outdatedReason, wait };
 }

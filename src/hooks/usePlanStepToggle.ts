@@ -1,15 +1,19 @@
 import type { DoseWarning } from '@/domain/doses/doseGuards';
 import { findStepDose } from '@/domain/plan/describeStep';
+import { isForOtherSanitizer } from '@/domain/plan/findOutdatedReason';
 import { getPlanDoseId, isUrgentStep, listSplitSteps } from '@/domain/plan/planProgress';
 import type { PlanStep } from '@/domain/types';
 import { awaitSave } from '@/services/feedback/toast';
 import { createTickEdit, tickStep, untickStep } from '@/stores/actions/planActions';
 import { useAccount, useContent } from './useAccount';
+import { useActiveTub } from './useActiveTub';
 import { useConfirmDose } from './useConfirmDose';
 import type { PlanDetails } from './usePlanDetails';
 
 interface PlanStepToggle {
   listStepWarnings: (step: PlanStep) => DoseWarning[];
+  /** False for an unticked step of the sanitizer that the tub no longer uses. */
+  canToggleStep: (step: PlanStep) => boolean;
   /** Resolves to true when the step was ticked. */
   toggleStep: (step: PlanStep) => Promise<boolean>;
 }
@@ -18,9 +22,11 @@ export function usePlanStepToggle({
   steps,
   remainingSteps,
   outdatedReason,
+  wait,
 }: PlanDetails): PlanStepToggle {
   const account = useAccount();
   const content = useContent();
+  const tub = useActiveTub();
   const { listWarnings, confirmDose } = useConfirmDose();
 
   function listSplitDoseIds(step: PlanStep): string[] {
@@ -29,6 +35,8 @@ export function usePlanStepToggle({
 
   function listPlanWarnings(step: PlanStep): string[] {
     if (outdatedReason) return [`${outdatedReason} Retest first.`];
+    // The dose guards cover the wait of a dose.
+    if (wait && !wait.dose) return ['Your last step has not had its full time yet.'];
     const [nextStep] = remainingSteps;
     const isInOrder = !nextStep || nextStep.productId === step.productId || isUrgentStep(step);
     return isInOrder
@@ -37,6 +45,7 @@ export function usePlanStepToggle({
   }
 
   return {
+    canToggleStep: (step) => step.done || !isForOtherSanitizer(step, tub, content),
     listStepWarnings(step) {
       const dose = findStepDose(step, content);
       return dose ? listWarnings(dose.product, listSplitDoseIds(step)) : [];

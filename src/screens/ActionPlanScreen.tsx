@@ -46,12 +46,12 @@ export function ActionPlanScreen({ navigation, route }: ScreenProps<'ActionPlan'
         <StackHeader
           title="Action plan"
           subtitle={
-            hasSteps
+            tickableSteps.length > 0
               ? `${testedText} · takes ${formatDuration(sumWaitMinutes(tickableSteps))}`
               : testedText
           }
           trailing={
-            hasSteps && (
+            tickableSteps.length > 0 && (
               <ProgressRing
                 doneCount={tickableSteps.filter((step) => step.done).length}
                 totalCount={tickableSteps.length}

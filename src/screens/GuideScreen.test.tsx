@@ -40,6 +40,15 @@ describe('progress', () => {
   });
 });
 
+describe('a safety step', () => {
+  it('says so to a screen reader', async () => {
+    await startGuide('drain-and-refill');
+    expect(
+      screen.getByRole('checkbox', { name: /^Turn the power off.*Safety$/ }),
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('a step with a dose', () => {
   it('logs the dose for this tub', async () => {
     const { press, records } = await startGuide('drain-and-refill');
@@ -71,6 +80,22 @@ describe('a step with a dose', () => {
     await press(/Drain the water/, 'checkbox');
     await press(/Protect the new water/, 'checkbox');
     expect(screen.getByRole('checkbox', { name: /Protect the new water/ })).toBeChecked();
+  });
+});
+
+describe('after the drain step', () => {
+  it('line cleaner that was left out cannot be ticked', async () => {
+    const { press } = await startGuide('drain-and-refill');
+    await press(/Drain the water/, 'checkbox');
+    expect(screen.getByRole('checkbox', { name: /Flush the pipes/ })).toBeDisabled();
+  });
+
+  it("the Dashboard no longer relies on the old water's test", async () => {
+    const test = buildTest({ tubId: tub.id, ph: 7.5, freeChlorine: 4, testedAt: getHoursAgo(1) });
+    const { press, restartApp } = await startGuide('drain-and-refill', { tests: [test] });
+    await press(/Drain the water/, 'checkbox');
+    await restartApp();
+    expect(screen.getByText('You drained after your last test')).toBeOnTheScreen();
   });
 });
 

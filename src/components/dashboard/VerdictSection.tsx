@@ -6,6 +6,7 @@ import { getNextAction } from '@/domain/verdict/getNextAction';
 import { getVerdict } from '@/domain/verdict/getVerdict';
 import { useContent } from '@/hooks/useAccount';
 import { useActiveTub, useCurrentTest, useTubRecords } from '@/hooks/useActiveTub';
+import { useDrainTime } from '@/hooks/useDrainTime';
 import { usePlanDetails } from '@/hooks/usePlanDetails';
 import { useNow } from '@/hooks/useRuntime';
 import { FirstTestCard } from './FirstTestCard';
@@ -21,6 +22,8 @@ export function VerdictSection(): ReactElement {
     tub: useActiveTub(),
     tests,
     doseRecords: useTubRecords('doses'),
+    steps: useTubRecords('steps'),
+    drainTime: useDrainTime(),
     content: useContent(),
     now,
   });

@@ -16,6 +16,8 @@ const CAUSE_EXPLANATIONS: Record<Verdict['cause'], string> = {
   lineCleaner:
     'Line cleaner is not safe to soak in. The tub has to be drained, rinsed and refilled first.',
   doseWait: 'A dose needs time to spread evenly through the water before a test means anything.',
+  stepSinceTest:
+    'Airing the water or replacing some of it changes the readings, so it needs a new test afterwards.',
   refill:
     'Fresh water has its own chemistry and no sanitizer, so the old readings no longer apply.',
   noRecentTest:

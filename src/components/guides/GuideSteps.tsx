@@ -25,8 +25,9 @@ interface GuideStepsProps {
   onFinish: () => void;
 }
 
-function describeStatus({ doneAt, isSkipped }: RunStep, now: Date): string | undefined {
+function describeStatus({ doneAt, isSkipped, isLocked }: RunStep, now: Date): string | undefined {
   if (doneAt) return `added at ${formatTimeInSentence(new Date(doneAt), now)}`;
+  if (isLocked) return 'never add it after draining';
   return isSkipped ? 'skipped' : undefined;
 }
 
@@ -84,7 +85,7 @@ export function GuideSteps({ guide, run, context, onFinish }: GuideStepsProps): 
               isCurrent={step === currentStep}
               statusText={describeStatus(step, now)}
               warnings={listStepWarnings(step)}
-              onToggle={() => toggleStep(step)}
+              onToggle={step.isLocked ? undefined : () => toggleStep(step)}
             />
           </View>
         ))}

@@ -3,7 +3,7 @@ import { DoseWarnings } from '@/components/doses/DoseWarnings';
 import { Button, ListGroup, ListRow, Notice } from '@/components/ui';
 import { formatTimeInSentence } from '@/domain/format/dates';
 import { findStepDose } from '@/domain/plan/describeStep';
-import { estimateRetestTime, findLastWait, isUrgentStep } from '@/domain/plan/planProgress';
+import { estimateRetestTime, isTickable, isUrgentStep } from '@/domain/plan/planProgress';
 import type { PlanStep } from '@/domain/types';
 import { useContent, useUnits } from '@/hooks/useAccount';
 import type { PlanDetails } from '@/hooks/usePlanDetails';
@@ -26,18 +26,18 @@ export function OpenPlanSteps({
   onRetest,
   onStepTicked,
 }: OpenPlanStepsProps): ReactElement {
-  const { steps, remainingSteps, outdatedReason } = details;
+  const { steps, remainingSteps, outdatedReason, wait } = details;
   const content = useContent();
   const units = useUnits();
   const now = useNow();
-  const { listStepWarnings, toggleStep } = usePlanStepToggle(details);
+  const { canToggleStep, listStepWarnings, toggleStep } = usePlanStepToggle(details);
   const [isUrgentStepFirst, setIsUrgentStepFirst] = useState(false);
 
-  const lastWait = findLastWait(steps);
-  const wait = lastWait && lastWait.end > now ? lastWait : undefined;
   const urgentStep = outdatedReason ? undefined : remainingSteps.find(isUrgentStep);
   const nextStep = (isUrgentStepFirst && urgentStep) || remainingSteps[0];
-  const currentStep = wait || outdatedReason ? undefined : nextStep;
+  // A step without a product adds nothing that could react, so a dose's wait does not hold it.
+  const isHeld = wait !== undefined && !(wait.dose && nextStep?.kind === 'action');
+  const currentStep = isHeld || outdatedReason ? undefined : nextStep;
   const retestStep = steps.find((step) => step.kind === 'retest');
 
   async function handleToggle(step: PlanStep): Promise<void> {
@@ -47,7 +47,12 @@ export function OpenPlanSteps({
   function renderStep(step: PlanStep): ReactElement {
     if (step !== currentStep)
       return (
-        <PlanStepCard key={step.id} step={step} steps={steps} onToggle={() => handleToggle(step)} />
+        <PlanStepCard
+          key={step.id}
+          step={step}
+          steps={steps}
+          onToggle={canToggleStep(step) ? () => handleToggle(step) : undefined}
+        />
       );
     const warnings = listStepWarnings(step);
     const dose = findStepDose(step, content);
@@ -97,11 +102,11 @@ export function OpenPlanSteps({
           onRetest={onRetest}
         />
       )}
-      {!outdatedReason && wait && <WaitCard wait={wait} hasNextStep={nextStep !== undefined} />}
+      {!outdatedReason && isHeld && <WaitCard wait={wait} hasNextStep={nextStep !== undefined} />}
       {!wait && !nextStep && (
         <RetestPromptCard
-          title="Every step is done"
-          message="Test again to check the result before anyone gets in."
+          title={steps.some(isTickable) ? 'Every step is done' : 'Nothing to add for now'}
+          message="Test again before anyone gets in."
           onRetest={onRetest}
         />
       )}
@@ -111,7 +116,7 @@ export function OpenPlanSteps({
           <ListRow
             icon="flask"
             title="Retest after"
-            subtitle={`Around ${formatTimeInSentence(estimateRetestTime(steps, now), now)}, before anyone gets in.${retestStep ? ' Your next plan carries on from there.' : ''}`}
+            subtitle={`Around ${formatTimeInSentence(estimateRetestTime(steps, wait?.end ?? now), now)}, before anyone gets in.${retestStep ? ' Your next plan carries on from there.' : ''}`}
             onPress={onRetest}
           />
         </ListGroup>
@@ -119,7 +124,7 @@ export function OpenPlanSteps({
       <Notice
         isPlain
         icon="shield-checkmark-outline"
-        message="One product at a time, never mixed, with nobody in the tub. Keep the cover open and children away."
+        message="One product at a time, never mixed, with nobody in the tub. Keep the cover open and children away. No jets? Run the filter pump with the bubbles off."
       />
     </>
   );

@@ -1,3 +1,4 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
 import type { ReactElement } from 'react';
 import { CountdownRing } from '@/components/doses/CountdownRing';
 import { AccentCard, AppText, Button, Column, Row } from '@/components/ui';
@@ -6,6 +7,9 @@ import type { Wait } from '@/domain/plan/planProgress';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useNow } from '@/hooks/useRuntime';
+
+/** A longer wait, such as a shock's, does not need the jets or an open cover throughout. */
+const MAX_JETS_HOURS = 2;
 
 interface WaitCardProps {
   wait: Wait;
@@ -30,7 +34,9 @@ export function WaitCard({ wait, hasNextStep }: WaitCardProps): ReactElement {
             role="heading"
           >{`${hasNextStep ? 'Next step' : 'Retest'} at ${endText}`}</AppText>
           <AppText variant="small" color="onAccent">
-            Run the jets with the cover open, and keep everyone out.
+            {differenceInHours(wait.end, wait.start) > MAX_JETS_HOURS
+              ? 'Run the jets with the cover open for the first 30 minutes. Keep everyone out until you retest.'
+              : 'Run the jets with the cover open, and keep everyone out.'}
           </AppText>
         </Column>
       </Row>

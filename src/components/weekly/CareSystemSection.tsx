@@ -26,6 +26,7 @@ export function CareSystemSection({ steps, onToggle }: CareSystemSectionProps): 
     currentTest: useCurrentTest(),
     plans: useTubRecords('plans'),
     planSteps: useTubRecords('steps'),
+    doseRecords: useTubRecords('doses'),
     now: useNow(),
   });
   const nextDoseStep = steps.find(

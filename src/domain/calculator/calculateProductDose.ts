@@ -1,5 +1,6 @@
 import { getRange, isProductForSanitizer } from '@/domain/content/catalogue';
 import { calculateAmount, getMaxChangePerDose } from '@/domain/doses/doseAmount';
+import { findWithheldReason } from '@/domain/doses/doseGuards';
 import { calculateSanitizerDose } from '@/domain/doses/sanitizerDose';
 import { MAX_PH_DOSE_COUNT, splitDose, type SplitDose } from '@/domain/doses/splitDose';
 import type { WaterState } from '@/domain/doses/waterState';
@@ -116,6 +117,9 @@ export function calculateProductDose(
   if (!isProductForSanitizer(product, tub.sanitizer)) {
     return createAdvice('Not for this tub', describeWrongSanitizer(product, tub.sanitizer));
   }
+
+  const withheldReason = findWithheldReason(product, water);
+  if (withheldReason) return createAdvice(`No ${product.name} for now`, withheldReason);
 
   const parameter = getEffectParameter(product);
   if (!parameter) {

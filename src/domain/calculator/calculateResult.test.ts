@@ -1,6 +1,6 @@
 import { getProduct } from '@/domain/content/catalogue';
 import { buildWaterState } from '../../../dev/testing/buildWaterState';
-import { buildTest, buildTub } from '../../../dev/testing/fixtures';
+import { buildDose, buildTest, buildTub, getHoursAgo } from '../../../dev/testing/fixtures';
 import { seedContent } from '../../../dev/testing/seedContent';
 import { calculateResult } from './calculateResult';
 import type { CalculatorForm } from './calculatorForm';
@@ -184,4 +184,35 @@ describe('by product', () => {
     const form = { change: '1', currentValue: '7', ph: '7.6' };
     expect(calculateByProduct(product.id, form, water).type).toBe('dose');
   });
+});
+
+describe.each([
+  ['very high chlorine', buildWaterState({ currentTest: buildTest({ freeChlorine: 10 }) })],
+  [
+    'a bleached zero',
+    buildWaterState({
+      currentTest: buildTest({ freeChlorine: 0 }),
+      doseRecords: [buildDose('chlorine-shock', { addedAt: getHoursAgo(1) })],
+    }),
+  ],
+])('with %s', (_, water) => {
+  test.each(['ph-up', 'ph-down', 'alkalinity-down', 'chlorine-shock', 'non-chlorine-shock'])(
+    '%s is withheld',
+    (productId) => {
+      const form = { change: '0.2', currentValue: '7', ph: '7.6' };
+      expect(calculateByProduct(productId, form, water).type).toBe('advice');
+    },
+  );
+
+  test('alkalinity-up still has a dose', () => {
+    expect(calculateByProduct('alkalinity-up', { change: '10' }, water).type).toBe('dose');
+  });
+});
+
+test('sanitizer has a dose after a bleached zero, for when a diluted test confirms it', () => {
+  const water = buildWaterState({
+    currentTest: buildTest({ freeChlorine: 0 }),
+    doseRecords: [buildDose('non-chlorine-shock', { addedAt: getHoursAgo(1) })],
+  });
+  expect(calculateByProduct('chlorine-granules', { change: '4' }, water).type).toBe('dose');
 });

@@ -97,3 +97,19 @@ test('combined chlorine after non-chlorine shock warns against shocking it', () 
   };
   expect(listWarningCodes('chlorine-shock', input)).toContain('falseCombinedChlorine');
 });
+
+test('a bleached zero warns against acid', () => {
+  const input = {
+    currentTest: buildTest({ freeChlorine: 0 }),
+    doseRecords: logDose('non-chlorine-shock', 1),
+  };
+  expect(listWarningCodes('ph-down', input)).toEqual(['bleachedZero']);
+});
+
+test('chlorine in the current water warns against bromine', () => {
+  const input = {
+    tub: buildTub({ sanitizer: 'bromine' }),
+    doseRecords: logDose('chlorine-granules', 72),
+  };
+  expect(listWarningCodes('bromine-granules', input)).toEqual(['otherSanitizer']);
+});

@@ -1,10 +1,15 @@
-import { findProduct, type Catalogue } from '@/domain/content/catalogue';
+import { findProduct, isProductForSanitizer } from '@/domain/content/catalogue';
 import { formatTimeInSentence } from '@/domain/format/dates';
-import { TEST_VALIDITY_HOURS } from '@/domain/readings/limits';
-import { isWithinHours } from '@/domain/time';
+import { VERY_HIGH_SANITIZER_PPM } from '@/domain/readings/limits';
 import { listDosesSinceRefill } from '@/domain/tubs/refill';
-import type { DoseRecord, Product, Tub, WaterTest } from '@/domain/types';
-import { findRecentDose, findRecentShock, findWaitingDose, getWaitEnd } from './doseLog';
+import type { DoseRecord, Product } from '@/domain/types';
+import {
+  findRecentDose,
+  findRecentShock,
+  findWaitingDose,
+  getWaitEnd,
+  listActiveDoses,
+} from './doseLog';
 import {
   BLEACHED_ZERO_ADVICE,
   FALSE_COMBINED_CHLORINE_ADVICE,
@@ -12,16 +17,20 @@ import {
   isFalseCombinedChlorine,
   isSanitizerVeryHigh,
 } from './readingGuards';
+import { findValidTest, type WaterState } from './waterState';
 
-const SANITIZING_KINDS: readonly Product['kind'][] = ['chlorine', 'bromine', 'shock'];
-const KINDS_BLOCKED_BY_VERY_HIGH_SANITIZER: readonly Product['kind'][] = [
-  ...SANITIZING_KINDS,
+/** Very high sanitizer makes these unsafe, or skews the reading that they are dosed from. */
+const SANITIZER_SENSITIVE_KINDS: readonly Product['kind'][] = [
+  'chlorine',
+  'bromine',
+  'shock',
   'ph_up',
   'ph_down',
 ];
 
 export interface DoseWarning {
   code:
+    | 'otherSanitizer'
     | 'secondShock'
     | 'addedRecently'
     | 'waitInProgress'
@@ -31,16 +40,10 @@ export interface DoseWarning {
   message: string;
 }
 
-export interface DoseGuardInput {
+export interface DoseGuardInput extends WaterState {
   product: Product;
-  tub: Tub;
-  content: Catalogue;
-  doseRecords: readonly DoseRecord[];
-  /** The newest test since the last refill. */
-  currentTest: WaterTest | undefined;
   /** Ids of the earlier parts of a split dose, which do not count as a repeat. */
   splitDoseIds?: readonly string[];
-  now: Date;
 }
 
 export function describeDose(
@@ -49,6 +52,22 @@ export function describeDose(
 ): string {
   const productName = findProduct(content, dose.productId)?.name ?? 'a product';
   return `You added ${productName} at ${formatTimeInSentence(new Date(dose.addedAt), now)}.`;
+}
+
+function listSwitchWarnings(input: DoseGuardInput): DoseWarning[] {
+  const { product, tub, content, doseRecords } = input;
+  if (!product.sanitizer) return [];
+  const otherDose = listActiveDoses(doseRecords).find((dose) => {
+    const dosedProduct = findProduct(content, dose.productId);
+    return dosedProduct && !isProductForSanitizer(dosedProduct, tub.sanitizer);
+  });
+  if (!otherDose) return [];
+  return [
+    {
+      code: 'otherSanitizer',
+      message: `${describeDose(otherDose, input)} Drain and refill before you add any ${tub.sanitizer}.`,
+    },
+  ];
 }
 
 function listRepeatWarnings(input: DoseGuardInput): DoseWarning[] {
@@ -81,19 +100,20 @@ function listWaitWarnings({ product, content, doseRecords, now }: DoseGuardInput
 }
 
 function listReadingWarnings(input: DoseGuardInput): DoseWarning[] {
-  const { product, tub, content, doseRecords, currentTest, now } = input;
-  if (!currentTest || !isWithinHours(currentTest.testedAt, TEST_VALIDITY_HOURS, now)) return [];
-  const context = { test: currentTest, sanitizer: tub.sanitizer, content, doseRecords };
+  const { product, tub, content, doseRecords } = input;
+  const test = findValidTest(input);
+  if (!test || !SANITIZER_SENSITIVE_KINDS.includes(product.kind)) return [];
+  const context = { test, sanitizer: tub.sanitizer, content, doseRecords };
 
-  if (KINDS_BLOCKED_BY_VERY_HIGH_SANITIZER.includes(product.kind) && isSanitizerVeryHigh(context)) {
+  if (isSanitizerVeryHigh(context)) {
     return [
       {
         code: 'sanitizerVeryHigh',
-        message: `Your ${tub.sanitizer} is very high. Let it fall below 10 ppm and retest before you add this.`,
+        message: `Your ${tub.sanitizer} is very high. Let it fall below ${VERY_HIGH_SANITIZER_PPM} ppm and retest before you add this.`,
       },
     ];
   }
-  if (SANITIZING_KINDS.includes(product.kind) && isBleachedZero(context)) {
+  if (isBleachedZero(context)) {
     return [{ code: 'bleachedZero', message: BLEACHED_ZERO_ADVICE }];
   }
   if (product.kind === 'shock' && isFalseCombinedChlorine(context)) {
@@ -109,8 +129,20 @@ export function listDoseWarnings(input: DoseGuardInput): DoseWarning[] {
     doseRecords: listDosesSinceRefill(input.doseRecords, input.tub),
   };
   return [
+    ...listSwitchWarnings(currentInput),
     ...listRepeatWarnings(currentInput),
     ...listReadingWarnings(currentInput),
     ...listWaitWarnings(currentInput),
   ];
+}
+
+/**
+ * Returns why no amount of `product` may be offered, by the rules that withhold it from a plan.
+ * Sanitizer is still offered after a bleached zero, because a diluted test can confirm the zero.
+ */
+export function findWithheldReason(product: Product, water: WaterState): string | undefined {
+  const isSanitizer = product.kind === 'chlorine' || product.kind === 'bromine';
+  return listDoseWarnings({ ...water, product }).find(
+    ({ code }) => code === 'sanitizerVeryHigh' || (code === 'bleachedZero' && !isSanitizer),
+  )?.message;
 }

@@ -6,6 +6,15 @@ import type { DoseRecord, Product } from '@/domain/types';
 export const REPEAT_DOSE_HOURS = 24;
 export const REPEAT_SHOCK_HOURS = 48;
 
+/** These leave the sanitizer and pH as they were tested. */
+const NEUTRAL_KINDS: readonly (Product['kind'] | undefined)[] = [
+  'calcium_up',
+  'clarifier',
+  'antifoam',
+  'scale_stain',
+  'filter_cleaner',
+];
+
 export type LoggedDose = Pick<DoseRecord, 'productId' | 'addedAt' | 'withdrawnAt'>;
 
 export function listActiveDoses<Logged extends LoggedDose>(
@@ -16,6 +25,11 @@ export function listActiveDoses<Logged extends LoggedDose>(
 
 export function getDoseKind(dose: LoggedDose, catalogue: Catalogue): Product['kind'] | undefined {
   return findProduct(catalogue, dose.productId)?.kind;
+}
+
+/** True when the dose can move the sanitizer or pH, so that an earlier test no longer holds. */
+export function outdatesTest(dose: LoggedDose, catalogue: Catalogue): boolean {
+  return !NEUTRAL_KINDS.includes(getDoseKind(dose, catalogue));
 }
 
 /** Returns the active doses added in the `hours` up to `time`, newest first. */

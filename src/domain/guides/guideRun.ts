@@ -17,6 +17,8 @@ export interface GuideProgress {
 export interface RunStep extends TailoredStep {
   doneAt?: string;
   isSkipped?: boolean;
+  /** True for a skipped dose that can no longer be ticked. */
+  isLocked?: boolean;
   loggedDose?: DoseRecord;
 }
 
@@ -50,14 +52,25 @@ function applyProgress(
   };
 }
 
+/** Once the old water has gone, line cleaner that was left out must not go into the new water. */
+function lockMissedLineCleaner(steps: RunStep[]): RunStep[] {
+  const drainIndex = steps.findIndex((step) => step.startsNewWater);
+  if (drainIndex === -1 || !steps.slice(drainIndex).some((step) => step.doneAt)) return steps;
+  return steps.map((step) =>
+    step.dose?.product.kind === 'line_cleaner' && !step.doneAt
+      ? { ...step, isSkipped: true, isLocked: true }
+      : step,
+  );
+}
+
 export function buildGuideRun(
   guide: Guide,
   progress: GuideProgress,
   doseRecords: readonly DoseRecord[],
   context: TailoringContext,
 ): GuideRun {
-  const steps = tailorSteps(guide.steps, context).map((step) =>
-    applyProgress(step, progress, doseRecords),
+  const steps = lockMissedLineCleaner(
+    tailorSteps(guide.steps, context).map((step) => applyProgress(step, progress, doseRecords)),
   );
   return {
     runId: progress.runId,

@@ -1,11 +1,7 @@
 import type { Catalogue } from '@/domain/content/catalogue';
 import { deriveId } from '@/domain/deriveId';
-import {
-  findOutdatedReason,
-  formatStepTitle,
-  listPlanSteps,
-  listRemainingSteps,
-} from '@/domain/plan/planProgress';
+import { findOutdatedReason } from '@/domain/plan/findOutdatedReason';
+import { formatStepTitle, listPlanSteps, listRemainingSteps } from '@/domain/plan/planProgress';
 import type { Settings } from '@/domain/types';
 import { getVerdict } from '@/domain/verdict/getVerdict';
 import { findAnnouncedWaitEnd } from './findAnnouncedWaitEnd';
@@ -25,7 +21,7 @@ function buildWeeklyReminder(settings: ReminderSettings): NotificationDraft {
 
 /** Returns the title of the open plan's next step, unless the plan is outdated by `time`. */
 function findNextStepTitle(
-  { tub, tests, plans, steps }: TubHistory,
+  { tub, tests, plans, steps, doses }: TubHistory,
   content: Catalogue,
   time: Date,
 ): string | undefined {
@@ -34,8 +30,8 @@ function findNextStepTitle(
   const planSteps = listPlanSteps(steps, openPlan?.id);
   const [nextStep] = listRemainingSteps(planSteps);
   if (!test || !nextStep) return undefined;
-  const isOutdated = findOutdatedReason({ test, planSteps, tub, content, now: time }) !== undefined;
-  return isOutdated ? undefined : formatStepTitle(nextStep, planSteps);
+  const input = { test, planSteps, tub, content, doseRecords: doses, now: time };
+  return findOutdatedReason(input) ? undefined : formatStepTitle(nextStep, planSteps);
 }
 
 function describeNextAction(history: TubHistory, content: Catalogue, waitEnd: Date): string {

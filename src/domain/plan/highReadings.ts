@@ -51,7 +51,7 @@ export function buildHighAlkalinitySteps(
       createActionStep(
         'totalAlkalinity',
         'Run the jets and air',
-        `Open the cover and run the jets with the air on for 2 hours. ${reason} ${SEVERAL_ROUNDS_TEXT}`,
+        `Open the cover and turn on the jets and the air. Tick this step as you start, and leave them on for 2 hours. ${reason} ${SEVERAL_ROUNDS_TEXT}`,
         AERATION_MINUTES,
       ),
     ];
@@ -79,7 +79,7 @@ export function buildReplaceWaterStep(value: number, targetValue: number): StepD
     ...createActionStep(
       'calciumHardness',
       `Replace ${share} the water`,
-      `No product lowers calcium. Turn the power off at the breaker, drain ${share} the water and refill before you turn it back on. This assumes tap water at ${TAP_WATER_HARDNESS_PPM} ppm. If your tap water is hard, use Scale & Stain Control every week instead.`,
+      `No product lowers calcium. Unplug the tub or turn off its breaker, drain ${share} the water and refill before you turn the power back on. This assumes tap water at ${TAP_WATER_HARDNESS_PPM} ppm. If your tap water is hard, use Scale & Stain Control every week instead.`,
     ),
     fromValue: value,
     toValue: Math.round(value - fraction * (value - TAP_WATER_HARDNESS_PPM)),

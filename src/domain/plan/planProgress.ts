@@ -1,10 +1,8 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { differenceInHours } from 'date-fns/differenceInHours';
-import { findProduct, isProductForSanitizer, type Catalogue } from '@/domain/content/catalogue';
 import { deriveId } from '@/domain/deriveId';
-import { MIN_SAFE_SANITIZER_PPM, TEST_VALIDITY_HOURS } from '@/domain/readings/limits';
+import { MIN_SAFE_SANITIZER_PPM } from '@/domain/readings/limits';
 import { isSanitizerParameter } from '@/domain/readings/parameters';
-import type { PlanStep, Tub, WaterTest } from '@/domain/types';
+import type { PlanStep } from '@/domain/types';
 
 export interface Wait {
   start: Date;
@@ -65,37 +63,7 @@ export function findLastWait(planSteps: readonly PlanStep[]): Wait | undefined {
     .sort((first, second) => second.end.getTime() - first.end.getTime())[0];
 }
 
-/** Returns when the water can be retested if the remaining steps follow without a break. */
-export function estimateRetestTime(planSteps: readonly PlanStep[], now: Date): Date {
-  const waitEnd = findLastWait(planSteps)?.end ?? now;
-  return addMinutes(waitEnd > now ? waitEnd : now, sumWaitMinutes(listRemainingSteps(planSteps)));
-}
-
-interface OutdatedPlanInput {
-  test: WaterTest;
-  planSteps: readonly PlanStep[];
-  tub: Tub;
-  content: Catalogue;
-  now: Date;
-}
-
-/** Returns why the remaining doses need a new test first, or undefined while they still hold. */
-export function findOutdatedReason({
-  test,
-  planSteps,
-  tub,
-  content,
-  now,
-}: OutdatedPlanInput): string | undefined {
-  const hasOtherSanitizer = listRemainingSteps(planSteps).some((step) => {
-    const product = findProduct(content, step.productId);
-    return product !== undefined && !isProductForSanitizer(product, tub.sanitizer);
-  });
-  if (hasOtherSanitizer) {
-    return `This plan is from before you switched to ${tub.sanitizer}. The two sanitizers must never be mixed.`;
-  }
-  if (differenceInHours(now, new Date(test.testedAt)) >= TEST_VALIDITY_HOURS) {
-    return 'This plan comes from a test over 24 hours old, and the water has changed since.';
-  }
-  return undefined;
+/** Returns when the water can be retested if the remaining steps follow `start` without a break. */
+export function estimateRetestTime(planSteps: readonly PlanStep[], start: Date): Date {
+  return addMinutes(start, sumWaitMinutes(listRemainingSteps(planSteps)));
 }

@@ -47,7 +47,7 @@ export function buildSanitizerSteps(context: PlanContext): StepDraft[] {
   if (!reading) return [];
 
   if (isBleachedZero(context)) {
-    const instruction = `${BLEACHED_ZERO_ADVICE} If it still reads zero, add ${sanitizer} with the Dose Calculator.`;
+    const instruction = `Stay out for now. ${BLEACHED_ZERO_ADVICE} Log that as a new test or, if it is still zero, add ${sanitizer} with the Dose Calculator.`;
     return [
       createActionStep(reading.parameter, 'Check that zero with a diluted test', instruction),
     ];

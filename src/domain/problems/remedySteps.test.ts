@@ -62,6 +62,14 @@ test('a bromine tub gets non-chlorine shock without a test', () => {
   });
 });
 
+test('very high bromine withholds the shock', () => {
+  const water = {
+    tub: buildTub({ sanitizer: 'bromine' }),
+    currentTest: buildTest({ bromine: 10 }),
+  };
+  expect(buildShockStep(water)).toMatchObject({ requiresTest: true, dose: undefined });
+});
+
 describe('logged dose', () => {
   const dose = buildDose('chlorine-shock', {
     source: 'problem',

@@ -2,6 +2,7 @@ import { PRODUCT_IDS } from '@/domain/content/catalogue';
 import { tailorSteps, type TailoredStep } from '@/domain/content/tailoring';
 import { deriveId } from '@/domain/deriveId';
 import { calculateAmount } from '@/domain/doses/doseAmount';
+import { findWithheldReason } from '@/domain/doses/doseGuards';
 import { findRecentDose } from '@/domain/doses/doseLog';
 import { estimateFreeChlorine, type WaterState } from '@/domain/doses/waterState';
 import { formatCalendarDate } from '@/domain/format/dates';
@@ -16,7 +17,7 @@ const MIN_SHOCK_CHANGE_PPM = 1;
 export interface RemedyStep extends TailoredStep {
   /** The record that makes a step with a dose done. */
   loggedDose?: DoseRecord;
-  /** True while the dose cannot be calculated for lack of a reading. */
+  /** True while the dose cannot be calculated for lack of a usable reading. */
   requiresTest?: boolean;
 }
 
@@ -34,6 +35,10 @@ function findLoggedDose(product: Product, water: WaterState): DoseRecord | undef
   return findRecentDose(problemDoses, product.id, water.now);
 }
 
+function withholdDose(step: TailoredStep, summary: string, body: string): RemedyStep {
+  return { ...step, dose: undefined, requiresTest: true, opensNewTest: true, summary, body };
+}
+
 function buildChlorineShockStep(
   step: TailoredStep,
   product: Product,
@@ -41,14 +46,11 @@ function buildChlorineShockStep(
 ): RemedyStep {
   const freeChlorine = estimateFreeChlorine(water);
   if (freeChlorine === undefined) {
-    return {
-      ...step,
-      dose: undefined,
-      requiresTest: true,
-      opensNewTest: true,
-      summary: 'Log a test to get the amount',
-      body: 'The amount depends on how much chlorine is in the water now. Log a test with free chlorine, and it will appear here.',
-    };
+    return withholdDose(
+      step,
+      'Log a test to get the amount',
+      'The amount depends on how much chlorine is in the water now. Log a test with free chlorine, and it will appear here.',
+    );
   }
 
   const change = SHOCK_TARGET_PPM - freeChlorine;
@@ -72,6 +74,8 @@ function buildRemedyStep(step: TailoredStep, water: WaterState): RemedyStep {
   const { product } = step.dose;
   const loggedDose = findLoggedDose(product, water);
   if (loggedDose) return { ...step, loggedDose, dose: { product, amount: loggedDose.amount } };
+  const withheldReason = findWithheldReason(product, water);
+  if (withheldReason) return withholdDose(step, 'Add nothing until you retest', withheldReason);
   if (product.id === PRODUCT_IDS.chlorineShock) return buildChlorineShockStep(step, product, water);
   return step;
 }

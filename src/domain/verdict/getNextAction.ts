@@ -24,6 +24,7 @@ export function getNextAction(
       : { headline: `${waitText}, then test`, target: 'explanation' };
   }
 
+  if (cause === 'refill') return { headline: 'Test your fresh water', target: 'newTest' };
   if (answer === 'goodToGo')
     return { headline: 'Enjoy your soak', target: hasRemainingSteps ? 'plan' : 'explanation' };
   if (hasRemainingSteps)
@@ -31,7 +32,6 @@ export function getNextAction(
       headline: `${formatCount(remainingStepCount, 'step')} to balanced water`,
       target: 'plan',
     };
-  if (cause === 'refill') return { headline: 'Test your fresh water', target: 'newTest' };
   return {
     headline: answer === 'testFirst' ? 'Time for a quick test' : 'Retest before anyone gets in',
     target: 'newTest',

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import type { DoseRecord, Tub, WaterTest } from '@/domain/types';
+import { buildPlanRecords } from '../../../dev/demo/planRecords';
 import {
   dosesArbitrary,
   PROPERTY_OPTIONS,
@@ -9,7 +10,7 @@ import {
 } from '../../../dev/testing/arbitraries';
 import { buildDose, buildTest, buildTub, getHoursAgo, NOW } from '../../../dev/testing/fixtures';
 import { seedContent } from '../../../dev/testing/seedContent';
-import { getVerdict } from './getVerdict';
+import { getVerdict, type VerdictInput } from './getVerdict';
 
 const IDEAL_TEST = { ph: 7.5, freeChlorine: 4, bromine: 4, testedAt: getHoursAgo(2) };
 
@@ -17,7 +18,8 @@ function judgeTub({
   test = {},
   doses = [],
   tub = {},
-}: {
+  ...input
+}: Pick<VerdictInput, 'steps' | 'drainTime'> & {
   test?: Partial<WaterTest>;
   doses?: DoseRecord[];
   tub?: Partial<Tub>;
@@ -28,6 +30,7 @@ function judgeTub({
     doseRecords: doses,
     content: seedContent,
     now: NOW,
+    ...input,
   });
 }
 
@@ -91,6 +94,39 @@ test('a refill since the last test means test first', () => {
   expect(judgeTub({ tub: { fillDate: '2027-01-13', refilledAt: getHoursAgo(1) } })).toMatchObject({
     answer: 'testFirst',
     cause: 'refill',
+  });
+});
+
+test('a drain since the last test means test first before its guide is finished', () => {
+  expect(judgeTub({ drainTime: new Date(getHoursAgo(1)) }).answer).toBe('testFirst');
+});
+
+test.each([
+  [0.25, 'wait'],
+  [1, 'testFirst'],
+  [3, 'goodToGo'],
+])('replacing water %d hours ago, with a test 2 hours ago, is %s', (hours, expectedAnswer) => {
+  const [step] = buildPlanRecords(
+    buildTub(),
+    buildTest({ calciumHardness: 400 }),
+    seedContent,
+  ).steps;
+  const steps = [{ ...step, done: true, doneAt: getHoursAgo(hours) }];
+  expect(judgeTub({ steps }).answer).toBe(expectedAnswer);
+});
+
+test('very high chlorine still means stay out after the step that lets it fall', () => {
+  const test = { freeChlorine: 12 };
+  const [step] = buildPlanRecords(buildTub(), buildTest(test), seedContent).steps;
+  const steps = [{ ...step, done: true, doneAt: getHoursAgo(1) }];
+  expect(judgeTub({ test, steps }).answer).toBe('stayOut');
+});
+
+test('a zero after a shock is not reported as low', () => {
+  const doses = [buildDoseHoursAgo('non-chlorine-shock', 3)];
+  expect(judgeTub({ test: { freeChlorine: 0 }, doses })).toMatchObject({
+    answer: 'stayOut',
+    reason: expect.stringContaining('can be false'),
   });
 });
 

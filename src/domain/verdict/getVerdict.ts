@@ -1,24 +1,23 @@
 import { findProduct, type Catalogue } from '@/domain/content/catalogue';
-import { findWaitingDose, getDoseKind, getWaitEnd, listActiveDoses } from '@/domain/doses/doseLog';
+import { getDoseKind, listActiveDoses, outdatesTest } from '@/domain/doses/doseLog';
 import type { Wait } from '@/domain/plan/planProgress';
+import { findRunningWait, listActionsSinceTest, type RunningWait } from '@/domain/plan/runningWait';
 import { TEST_VALIDITY_HOURS } from '@/domain/readings/limits';
 import { isWithinHours } from '@/domain/time';
 import { findCurrentTest, listDosesSinceRefill } from '@/domain/tubs/refill';
-import type { DoseRecord, Product, Tub, WaterTest } from '@/domain/types';
+import type { DoseRecord, PlanStep, Tub, WaterTest } from '@/domain/types';
 import { judgeReadings } from './judgeReadings';
-
-/** A dose of any other kind can move the sanitizer or pH, and so outdates the last test. */
-const NEUTRAL_KINDS: readonly (Product['kind'] | undefined)[] = [
-  'calcium_up',
-  'clarifier',
-  'antifoam',
-  'scale_stain',
-  'filter_cleaner',
-];
 
 export interface Verdict {
   answer: 'stayOut' | 'wait' | 'testFirst' | 'notYet' | 'goodToGo';
-  cause: 'lineCleaner' | 'doseWait' | 'refill' | 'noRecentTest' | 'doseSinceTest' | 'readings';
+  cause:
+    | 'lineCleaner'
+    | 'doseWait'
+    | 'stepSinceTest'
+    | 'refill'
+    | 'noRecentTest'
+    | 'doseSinceTest'
+    | 'readings';
   reason: string;
   /** The dose that decided the verdict. */
   dose?: DoseRecord;
@@ -30,12 +29,17 @@ export interface VerdictInput {
   /** Sorted newest first. */
   tests: readonly WaterTest[];
   doseRecords: readonly DoseRecord[];
+  /** The steps of all of the tub's plans. */
+  steps?: readonly PlanStep[];
+  /** When the tub was drained, while that is not yet recorded as a refill. */
+  drainTime?: Date;
   content: Catalogue;
   now: Date;
 }
 
-/** Answers "Can I get in?". The first rule that matches decides. */
-export function getVerdict({ tub, tests, doseRecords, content, now }: VerdictInput): Verdict {
+/** The first rule that matches decides. */
+function judgeRecords(input: VerdictInput, wait: RunningWait | undefined): Verdict {
+  const { tub, tests, doseRecords, drainTime, content, now } = input;
   const doses = listDosesSinceRefill(listActiveDoses(doseRecords), tub);
   const getProductName = (dose: DoseRecord): string =>
     findProduct(content, dose.productId)?.name ?? 'A product';
@@ -50,28 +54,24 @@ export function getVerdict({ tub, tests, doseRecords, content, now }: VerdictInp
     };
   }
 
-  const waitingDose = findWaitingDose(doses, content, now);
-  if (waitingDose) {
-    const wait = { start: new Date(waitingDose.addedAt), end: getWaitEnd(waitingDose) };
-    return {
-      answer: 'wait',
-      cause: 'doseWait',
-      dose: waitingDose,
-      wait,
-      reason: `${getProductName(waitingDose)} is still working`,
-    };
+  if (wait?.dose) {
+    const reason = `${getProductName(wait.dose)} is still working`;
+    return { answer: 'wait', cause: 'doseWait', dose: wait.dose, wait, reason };
   }
 
   const test = findCurrentTest(tests, tub);
   if (!test && tests.length > 0) {
     return { answer: 'testFirst', cause: 'refill', reason: 'You refilled after your last test' };
   }
+  if (test && drainTime && drainTime > new Date(test.testedAt)) {
+    return { answer: 'testFirst', cause: 'refill', reason: 'You drained after your last test' };
+  }
   if (!test || !isWithinHours(test.testedAt, TEST_VALIDITY_HOURS, now)) {
     return { answer: 'testFirst', cause: 'noRecentTest', reason: 'No test in the last 24 hours' };
   }
 
   const laterDose = doses.find(
-    (dose) => dose.addedAt >= test.testedAt && !NEUTRAL_KINDS.includes(getDoseKind(dose, content)),
+    (dose) => dose.addedAt >= test.testedAt && outdatesTest(dose, content),
   );
   if (laterDose) {
     return {
@@ -86,4 +86,18 @@ export function getVerdict({ tub, tests, doseRecords, content, now }: VerdictInp
     cause: 'readings',
     ...judgeReadings({ test, sanitizer: tub.sanitizer, content, doseRecords: doses }),
   };
+}
+
+/** Answers "Can I get in?". A step without a product outdates the test but never lifts "stay out". */
+export function getVerdict(input: VerdictInput): Verdict {
+  const { tub, tests, steps = [] } = input;
+  const currentTest = findCurrentTest(tests, tub);
+  const wait = findRunningWait({ ...input, currentTest, steps });
+  const verdict = judgeRecords(input, wait);
+  if (wait?.dose || listActionsSinceTest(steps, currentTest).length === 0) return verdict;
+
+  if (verdict.answer === 'stayOut') return { ...verdict, wait };
+  return wait
+    ? { answer: 'wait', cause: 'stepSinceTest', wait, reason: 'Your last step needs time' }
+    : { answer: 'testFirst', cause: 'stepSinceTest', reason: 'Your last step changed the water' };
 }

@@ -1,4 +1,8 @@
-import { isFalseCombinedChlorine, type ReadingContext } from '@/domain/doses/readingGuards';
+import {
+  isBleachedZero,
+  isFalseCombinedChlorine,
+  type ReadingContext,
+} from '@/domain/doses/readingGuards';
 import { assessReading, type AssessedReading } from '@/domain/readings/assessReading';
 import { MIN_SAFE_SANITIZER_PPM, VERY_HIGH_SANITIZER_PPM } from '@/domain/readings/limits';
 import {
@@ -29,6 +33,11 @@ export function judgeReadings(context: ReadingContext): ReadingVerdict {
   const sanitizerReading = assessReading(test, getSanitizerParameter(sanitizer), content);
   const phReading = assessReading(test, 'ph', content);
   const readings = [sanitizerReading, phReading].filter((reading) => reading !== undefined);
+
+  if (isBleachedZero(context)) {
+    const reason = `${SANITIZER_LABELS[sanitizer]} reads zero, which can be false after a shock`;
+    return { answer: 'stayOut', reason };
+  }
 
   const unsafeReading = readings.find(findUnsafeLevel);
   if (unsafeReading) {

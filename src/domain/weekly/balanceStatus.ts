@@ -1,9 +1,10 @@
-import { findProduct, isProductForSanitizer, type Catalogue } from '@/domain/content/catalogue';
+import { findProduct, type Catalogue } from '@/domain/content/catalogue';
 import type { Dose } from '@/domain/doses/doseAmount';
 import { formatCount } from '@/domain/format/numbers';
+import { findOutdatedReason } from '@/domain/plan/findOutdatedReason';
 import { findPlanForTest } from '@/domain/plan/findSupersededPlans';
-import { findOutdatedReason, listPlanSteps, listRemainingSteps } from '@/domain/plan/planProgress';
-import type { ActionPlan, PlanStep, Product, Tub, WaterTest } from '@/domain/types';
+import { listPlanSteps, listRemainingSteps } from '@/domain/plan/planProgress';
+import type { ActionPlan, DoseRecord, PlanStep, Product, Tub, WaterTest } from '@/domain/types';
 import { getWeekStart } from './weeks';
 
 /** A plan's shock replaces its sanitizer step. */
@@ -22,23 +23,22 @@ export interface BalanceInput {
   currentTest: WaterTest | undefined;
   plans: readonly ActionPlan[];
   planSteps: readonly PlanStep[];
+  doseRecords: readonly DoseRecord[];
   now: Date;
 }
 
 export interface BalanceStatus {
   planId: string;
   summary: string;
-  /** One of the plan's equal sanitizer doses. */
+  /** One of the plan's equal sanitizer doses. Absent once the plan is outdated. */
   dose?: Dose;
   hasPendingSteps: boolean;
 }
 
-function findSanitizerDose(step: PlanStep, { content, tub }: BalanceInput): Dose | undefined {
+function findSanitizerDose(step: PlanStep, content: Catalogue): Dose | undefined {
   const product = findProduct(content, step.productId);
   if (!product || !step.amount || !SANITIZER_KINDS.includes(product.kind)) return undefined;
-  return isProductForSanitizer(product, tub.sanitizer)
-    ? { product, amount: step.amount }
-    : undefined;
+  return { product, amount: step.amount };
 }
 
 /** Describes the stored plan of this week's test. Returns undefined when a test is needed. */
@@ -46,18 +46,21 @@ export function getBalanceStatus(input: BalanceInput): BalanceStatus | undefined
   const { currentTest, now } = input;
   if (!currentTest || getWeekStart(new Date(currentTest.testedAt)) !== getWeekStart(now)) return;
   const plan = findPlanForTest(input.plans, currentTest.id);
-  if (!plan) return;
+  // Deleting the newest test leaves an earlier one whose plan is already superseded.
+  if (!plan || plan.status === 'superseded') return;
 
   const planSteps = listPlanSteps(input.planSteps, plan.id);
   const pendingSteps = plan.status === 'open' ? listRemainingSteps(planSteps) : [];
   const status = { planId: plan.id, hasPendingSteps: pendingSteps.length > 0 };
   if (!status.hasPendingSteps) return { ...status, summary: OUTCOME_SUMMARIES[plan.outcome] };
 
-  const doses = pendingSteps.flatMap((step) => findSanitizerDose(step, input) ?? []);
+  if (findOutdatedReason({ ...input, test: currentTest, planSteps })) {
+    return { ...status, summary: 'Retest before you add more' };
+  }
+
+  const doses = pendingSteps.flatMap((step) => findSanitizerDose(step, input.content) ?? []);
   const [dose] = doses;
   const doseSummary = dose && `${dose.product.name}${doses.length > 1 ? ` × ${doses.length}` : ''}`;
-  const progressSummary = findOutdatedReason({ ...input, test: currentTest, planSteps })
-    ? 'Retest before you add more'
-    : `${formatCount(pendingSteps.length, 'step')} left in your plan`;
+  const progressSummary = `${formatCount(pendingSteps.length, 'step')} left in your plan`;
   return { ...status, dose, summary: [doseSummary, progressSummary].filter(Boolean).join(' · ') };
 }

@@ -1,3 +1,4 @@
+import { getEditedRefilledAt } from '@/domain/tubs/refill';
 import type { Tub, Units } from '@/domain/types';
 import { createDeletion, createUpsert } from '@/services/sync/edits';
 import type { Edit, Snapshot } from '@/services/sync/types';
@@ -37,30 +38,30 @@ export async function createFirstTub(
   await createTub(account, fields);
 }
 
-/** A new `fillDate` without its own `refilledAt` clears the time of the previous refill. */
 export function buildTubEdits(
   snapshot: Snapshot,
   tubId: string,
   changes: Partial<TubFields>,
 ): Edit[] {
   const tub = selectTub(snapshot, tubId);
-  if (!tub) return [];
-  const keepsFillDate = (changes.fillDate ?? tub.fillDate) === tub.fillDate;
-  return [
-    createUpsert('tubs', {
-      ...tub,
-      refilledAt: keepsFillDate ? tub.refilledAt : undefined,
-      ...changes,
-    }),
-  ];
+  return tub ? [createUpsert('tubs', { ...tub, ...changes })] : [];
 }
 
+/** A changed `fillDate` also updates `refilledAt`. */
 export function updateTub(
   account: Account,
   tubId: string,
   changes: Partial<TubFields>,
 ): Promise<void> {
-  return account.commit((snapshot) => buildTubEdits(snapshot, tubId, changes));
+  return account.commit((snapshot) => {
+    const tub = selectTub(snapshot, tubId);
+    const { fillDate } = changes;
+    if (!tub || !fillDate || fillDate === tub.fillDate) {
+      return buildTubEdits(snapshot, tubId, changes);
+    }
+    const refilledAt = getEditedRefilledAt(tub, fillDate, account.getNow());
+    return buildTubEdits(snapshot, tubId, { refilledAt, ...changes });
+  });
 }
 
 export async function updateAndActivateTub(
