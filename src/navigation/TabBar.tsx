@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Column, Gloss, Icon, PressableScale, type IconName } from '@/components/ui';
+import { AppText, Column, Fade, Gloss, Icon, PressableScale, type IconName } from '@/components/ui';
 import { useBottomMargin } from '@/hooks/useBottomClearance';
-import { RADIUS, TAB_BAR } from '@/theme/metrics';
+import { RADIUS, SPACING, TAB_BAR } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 import type { TabParamList } from './routes';
 
@@ -17,42 +17,49 @@ const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconNa
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const bottomMargin = useBottomMargin();
   return (
-    <View role="tablist" style={[styles.bar, { bottom: useBottomMargin() }]}>
-      {state.routes.map((route, index) => {
-        const isActive = index === state.index;
-        const icons = TAB_ICONS[route.name as keyof TabParamList];
-        const color = isActive ? 'onAccent' : 'secondary';
+    <>
+      <Fade
+        position={{ bottom: 0, height: bottomMargin + TAB_BAR.height + SPACING.md }}
+        opaqueFrom={0.6}
+      />
+      <View role="tablist" style={[styles.bar, { bottom: bottomMargin }]}>
+        {state.routes.map((route, index) => {
+          const isActive = index === state.index;
+          const icons = TAB_ICONS[route.name as keyof TabParamList];
+          const color = isActive ? 'onAccent' : 'secondary';
 
-        function openTab(): void {
-          const event = navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (!isActive && !event.defaultPrevented) navigation.navigate(route.name);
-        }
+          function openTab(): void {
+            const event = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!isActive && !event.defaultPrevented) navigation.navigate(route.name);
+          }
 
-        return (
-          <PressableScale
-            key={route.key}
-            role="tab"
-            aria-selected={isActive}
-            aria-label={route.name}
-            onPress={openTab}
-            style={styles.tab}
-          >
-            {isActive && <Gloss />}
-            <Column align="center">
-              <Icon name={isActive ? icons.active : icons.inactive} color={color} />
-              <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={1.1}>
-                {route.name}
-              </AppText>
-            </Column>
-          </PressableScale>
-        );
-      })}
-    </View>
+          return (
+            <PressableScale
+              key={route.key}
+              role="tab"
+              aria-selected={isActive}
+              aria-label={route.name}
+              onPress={openTab}
+              style={styles.tab}
+            >
+              {isActive && <Gloss />}
+              <Column align="center">
+                <Icon name={isActive ? icons.active : icons.inactive} color={color} />
+                <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={1.1}>
+                  {route.name}
+                </AppText>
+              </Column>
+            </PressableScale>
+          );
+        })}
+      </View>
+    </>
   );
 }
 

@@ -9,6 +9,7 @@ import { formatDayAndTime, formatDuration } from '@/domain/format/dates';
 import { isTickable, sumWaitMinutes } from '@/domain/plan/planProgress';
 import { useContent } from '@/hooks/useAccount';
 import { useActiveTub } from '@/hooks/useActiveTub';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { usePlanDetails } from '@/hooks/usePlanDetails';
 import { useNow } from '@/hooks/useRuntime';
 import type { ScreenProps } from '@/navigation/routes';
@@ -18,6 +19,7 @@ export function ActionPlanScreen({ navigation, route }: ScreenProps<'ActionPlan'
   const tub = useActiveTub();
   const content = useContent();
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   if (!details) {
@@ -46,7 +48,7 @@ export function ActionPlanScreen({ navigation, route }: ScreenProps<'ActionPlan'
         <StackHeader
           title="Action plan"
           subtitle={
-            tickableSteps.length > 0
+            tickableSteps.length > 0 && !isNarrow
               ? `${testedText} · takes ${formatDuration(sumWaitMinutes(tickableSteps))}`
               : testedText
           }

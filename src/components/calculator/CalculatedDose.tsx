@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { DoseOfferCard } from '@/components/doses/DoseOfferCard';
+import { OfferCard } from '@/components/doses/OfferCard';
 import { DoseWarnings } from '@/components/doses/DoseWarnings';
 import { Button, Notice, TaskCard } from '@/components/ui';
 import { formatWorking } from '@/domain/calculator/formatWorking';
@@ -36,12 +36,13 @@ export function CalculatedDose({ result }: { result: DoseResult }): ReactElement
           {cautions.map((caution) => (
             <Notice key={caution} tone="amber" message={caution} />
           ))}
-          <DoseOfferCard
+          <OfferCard
             testID="calculator-result"
             caption={doseCount > 1 ? `Dose ${loggedParts.length + 1} of ${doseCount}` : 'One dose'}
             badgeLabel={
               readingChanges[loggedParts.length] ?? describeDosedWater(product, tub, units)
             }
+            title={dose.product.name}
             dose={dose}
             units={units}
             instruction={describeInstruction(dose)}

@@ -1,17 +1,8 @@
 import type { ReactElement } from 'react';
-import { DoseFigure } from '@/components/doses/DoseFigure';
-import {
-  AccentCard,
-  AccentCardHeader,
-  AppText,
-  Badge,
-  Button,
-  Column,
-  Quantity,
-} from '@/components/ui';
+import { OfferCard } from '@/components/doses/OfferCard';
 import type { Dose } from '@/domain/doses/doseAmount';
 import { formatDuration } from '@/domain/format/dates';
-import { formatNumber } from '@/domain/format/numbers';
+import { formatAmount } from '@/domain/format/units';
 import { formatStepChange } from '@/domain/plan/describeStep';
 import { formatStepTitle, isTickable } from '@/domain/plan/planProgress';
 import type { PlanStep, Units } from '@/domain/types';
@@ -31,40 +22,23 @@ export function CurrentStepCard({
   units,
   onConfirm,
 }: CurrentStepCardProps): ReactElement {
+  const { amount, unit, instruction } = step;
   const tickableSteps = steps.filter(isTickable);
-  const change = formatStepChange(step);
-  const isDose = step.amount !== undefined;
+  const title = formatStepTitle(step, steps);
+  // A stored amount still shows after its product has left the catalogue.
+  const amountText = !dose && amount && unit ? `: ${formatAmount(amount, unit, units)}` : '';
   return (
-    <AccentCard testID={`plan-step-${step.order}`}>
-      <AccentCardHeader
-        caption={`Step ${tickableSteps.indexOf(step) + 1} of ${tickableSteps.length}`}
-        badge={change && <Badge label={change} variant="onAccent" />}
-      />
-      <Column>
-        <AppText variant={isDose ? 'display22' : 'display26'} color="onAccent" role="heading">
-          {formatStepTitle(step, steps)}
-        </AppText>
-        {dose && <DoseFigure dose={dose} units={units} />}
-        {!dose && step.amount !== undefined && (
-          <Quantity
-            value={formatNumber(step.amount)}
-            unit={step.unit}
-            size="display64"
-            color="onAccent"
-          />
-        )}
-      </Column>
-      <AppText variant="bodyMedium" color="onAccent">
-        {isDose
-          ? `${step.instruction} Then wait ${formatDuration(step.waitMinutes)}.`
-          : step.instruction}
-      </AppText>
-      <Button
-        variant="onAccent"
-        icon="checkmark"
-        label={isDose ? "I've added it" : "I've done this"}
-        onPress={onConfirm}
-      />
-    </AccentCard>
+    <OfferCard
+      testID={`plan-step-${step.order}`}
+      caption={`Step ${tickableSteps.indexOf(step) + 1} of ${tickableSteps.length}`}
+      badgeLabel={formatStepChange(step)}
+      title={title + amountText}
+      dose={dose}
+      units={units}
+      instruction={
+        amount ? `${instruction} Then wait ${formatDuration(step.waitMinutes)}.` : instruction
+      }
+      onConfirm={onConfirm}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { DoseOfferCard } from '@/components/doses/DoseOfferCard';
+import { OfferCard } from '@/components/doses/OfferCard';
 import { DoseWarnings } from '@/components/doses/DoseWarnings';
 import { InstructionStepCard } from '@/components/doses/InstructionStepCard';
 import { formatVolume } from '@/domain/format/units';
@@ -24,10 +24,11 @@ export function QuickFixCard({
   return (
     <>
       {warnings.length > 0 && <DoseWarnings warnings={warnings} />}
-      <DoseOfferCard
+      <OfferCard
         testID="quick-fix"
         caption={step.title}
         badgeLabel={`For ${formatVolume(tub.volumeLitres, units)}`}
+        title={step.dose.product.name}
         dose={step.dose}
         units={units}
         instruction={step.body}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { joinNumbersToUnits } from '@/domain/format/joinNumbersToUnits';
 import { ACCENT, type Theme, type Tone } from '@/theme/colors';
 import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
@@ -39,6 +40,7 @@ export function AppText({
   color = 'primary',
   align,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const theme = useTheme();
@@ -53,6 +55,8 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? joinNumbersToUnits(children) : children}
+    </Text>
   );
 }

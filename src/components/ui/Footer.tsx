@@ -1,12 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useBottomMargin } from '@/hooks/useBottomClearance';
-import { applyOpacity } from '@/theme/colors';
 import { PAGE_MARGIN, SPACING } from '@/theme/metrics';
-import { createThemedStyles, useTheme } from '@/theme/useTheme';
+import { createThemedStyles } from '@/theme/useTheme';
 import { AppText } from './AppText';
+import { Fade } from './Fade';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { LiveRegion } from './LiveRegion';
@@ -20,12 +19,11 @@ interface FooterProps {
 /** Pins a screen's actions above the keyboard, with a way to close it: iOS's decimal pad has none. */
 export function Footer({ children, hint }: FooterProps): ReactElement {
   const styles = useStyles();
-  const { background } = useTheme();
   const bottomMargin = useBottomMargin();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <KeyboardStickyView offset={{ opened: bottomMargin - SPACING.sm }}>
-      <LinearGradient colors={[applyOpacity(background, 0), background]} style={styles.fade} />
+      <Fade position={{ top: -SPACING.xl, height: SPACING.xl }} />
       <View style={[styles.footer, { paddingBottom: bottomMargin }]}>
         {hint && (
           <LiveRegion announcement={hint}>
@@ -48,14 +46,6 @@ export function Footer({ children, hint }: FooterProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  fade: {
-    position: 'absolute',
-    top: -SPACING.xl,
-    left: 0,
-    right: 0,
-    height: SPACING.xl,
-    pointerEvents: 'none',
-  },
   footer: {
     backgroundColor: theme.background,
     paddingHorizontal: PAGE_MARGIN,

@@ -28,7 +28,7 @@ export function IconButton({
       disabled={isDisabled}
       style={[styles.button, surface !== 'none' && styles[surface], isDisabled && styles.disabled]}
     >
-      <Icon name={icon} color={isDisabled ? 'secondary' : 'primary'} />
+      <Icon name={icon} color={isDisabled || surface === 'none' ? 'secondary' : 'primary'} />
     </PressableScale>
   );
 }

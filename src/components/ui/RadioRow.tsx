@@ -4,7 +4,7 @@ import { useServices } from '@/hooks/useRuntime';
 import { CONTROL_HEIGHT, SPACING } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { PressableScale } from './PressableScale';
 
 interface RadioRowProps {
@@ -40,14 +40,14 @@ export function RadioRow({
         color={isSelected ? 'accent' : 'secondary'}
         size={28}
       />
-      <Column fill align="flex-start">
+      <Column fill>
         <AppText variant="heading">{title}</AppText>
         {subtitle && (
           <AppText variant="small" color="secondary">
             {subtitle}
           </AppText>
         )}
-        {badge}
+        {badge && <Row>{badge}</Row>}
       </Column>
     </PressableScale>
   );

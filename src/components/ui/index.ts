@@ -7,6 +7,7 @@ export { Card } from './Card';
 export { CheckMark } from './CheckMark';
 export { ChoiceGroup, type Choice } from './ChoiceGroup';
 export { DateTimeRow } from './DateTimeRow';
+export { Fade } from './Fade';
 export { FieldError } from './FieldError';
 export { Footer } from './Footer';
 export { FormTextField, type FormTextFieldProps } from './FormTextField';

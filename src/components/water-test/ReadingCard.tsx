@@ -3,7 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { StatusBadge } from '@/components/readings/StatusBadge';
 import { AppText, Card, Column, FieldError, NumericField, Row } from '@/components/ui';
-import { formatNumber } from '@/domain/format/numbers';
+import { formatReading } from '@/domain/format/numbers';
 import { isLoneSeparator, parseNumberInput } from '@/domain/format/parseNumberInput';
 import type { AssessedReading } from '@/domain/readings/assessReading';
 import {
@@ -49,11 +49,13 @@ export function ReadingCard({
   const error = isFocused && isLoneSeparator(text) ? undefined : fieldState.error?.message;
   const reading = value === undefined || error ? undefined : assessValue(value);
   const hintText =
-    previousValue === undefined || reading ? hint : `${hint} · last ${formatNumber(previousValue)}`;
+    previousValue === undefined || reading
+      ? hint
+      : `${hint} · last ${formatReading(range.parameter, previousValue)}`;
 
   function showParsedValue(): void {
     setIsFocused(false);
-    if (value !== undefined) onChange(String(value));
+    if (value !== undefined) onChange(formatReading(range.parameter, value));
   }
 
   return (

@@ -1,6 +1,6 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 import { format } from 'date-fns/format';
-import { roundToTenth } from '@/domain/readings/parameters';
+import { convertToTenths, roundToTenth } from '@/domain/readings/parameters';
 import type { Parameter, ParameterRange } from '@/domain/types';
 import { findExtremes, type TrendPoint } from './trendSeries';
 
@@ -32,7 +32,8 @@ export function scaleLinearly(value: number, source: Interval, target: Interval)
 export function getValueDomain(points: readonly TrendPoint[], range: ParameterRange): Interval {
   const step = VALUE_STEPS[range.parameter];
   const { lowest, highest } = findExtremes(points);
-  const lowStepCount = Math.round(Math.min(lowest.value, range.idealLow) / step) - 1;
+  const lowStepCount =
+    Math.ceil(convertToTenths(Math.min(lowest.value, range.idealLow)) / convertToTenths(step)) - 1;
   const highStepCount = Math.round(Math.max(highest.value, range.idealHigh) / step) + 1;
   return [roundToTenth(Math.max(lowStepCount, 0) * step), roundToTenth(highStepCount * step)];
 }

@@ -5,41 +5,54 @@ import { formatAmount } from '@/domain/format/units';
 import type { Units } from '@/domain/types';
 import { DoseFigure } from './DoseFigure';
 
-interface DoseOfferCardProps {
+interface OfferCardProps {
   caption: string;
-  badgeLabel: string;
-  dose: Dose;
+  badgeLabel: string | undefined;
+  title: string;
+  /** Undefined for a step without a product. */
+  dose: Dose | undefined;
   units: Units;
   instruction: string;
   onConfirm: () => void;
   testID?: string;
 }
 
-/** A dose to add now, with the button that logs it. */
-export function DoseOfferCard({
+/** The dose to add or the step to do now, with the button that confirms it. */
+export function OfferCard({
   caption,
   badgeLabel,
+  title,
   dose,
   units,
   instruction,
   onConfirm,
   testID,
-}: DoseOfferCardProps): ReactElement {
+}: OfferCardProps): ReactElement {
   return (
     <AccentCard testID={testID}>
-      <AccentCardHeader caption={caption} badge={<Badge variant="onAccent" label={badgeLabel} />} />
+      <AccentCardHeader
+        caption={caption}
+        badge={badgeLabel && <Badge variant="onAccent" label={badgeLabel} />}
+      />
       <LiveRegion
-        announcement={`${dose.product.name}, ${formatAmount(dose.amount, dose.product.doseUnit, units)}`}
+        announcement={
+          dose ? `${title}, ${formatAmount(dose.amount, dose.product.doseUnit, units)}` : title
+        }
       >
         <AppText variant="display22" color="onAccent" role="heading">
-          {dose.product.name}
+          {title}
         </AppText>
-        <DoseFigure dose={dose} units={units} />
+        {dose && <DoseFigure dose={dose} units={units} />}
       </LiveRegion>
       <AppText variant="bodyMedium" color="onAccent">
         {instruction}
       </AppText>
-      <Button variant="onAccent" icon="checkmark" label="I've added it" onPress={onConfirm} />
+      <Button
+        variant="onAccent"
+        icon="checkmark"
+        label={dose ? "I've added it" : "I've done this"}
+        onPress={onConfirm}
+      />
     </AccentCard>
   );
 }
