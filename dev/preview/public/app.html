@@ -20,6 +20,12 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, as on a phone. Without it, FlashList measures each row
+         as 0 high and mounts them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
