@@ -22,7 +22,7 @@ import { createRequestLogger } from './http/requestLogger';
 const MAX_BODY_SIZE = '1mb';
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
-export interface AppDependencies {
+interface AppDependencies {
   config: Config;
   logger: Logger;
   database: Database;

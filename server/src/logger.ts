@@ -3,7 +3,7 @@ import pg from 'pg';
 import { unwrapQueryError } from './database/errors';
 
 /** Drops what can hold user data: Drizzle's query parameters and PostgreSQL's message and detail. */
-export function serializeError(thrown: unknown): object {
+function serializeError(thrown: unknown): object {
   const error = unwrapQueryError(thrown);
   if (error instanceof pg.DatabaseError) {
     const { code, table, column, constraint, routine } = error;

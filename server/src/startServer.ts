@@ -14,7 +14,7 @@ const IDLE_CHECK_INTERVAL_MS = 50;
 /** Longer than the usual 60 s idle timeout of a proxy, so that the proxy closes first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   backgroundTasks: BackgroundTasks;
   /** Refuses new connections, finishes the active requests and tasks, and closes the pool. */

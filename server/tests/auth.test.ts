@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { ROUTES } from '../src/openapi/routes';
+import { lockUsers, waitUntilBlocked } from './support/locks';
 import { setUpTestApi } from './support/testApi';
 import { createEmail, PASSWORD, TestClient, type Method } from './support/TestClient';
 
@@ -94,6 +95,18 @@ describe('login', () => {
     const { email } = await api.registerUser({ password: 'café au lait'.normalize('NFC') });
 
     await api.logIn(email, 'café au lait'.normalize('NFD')).expect(200);
+  });
+
+  it('rejects a password that is replaced while it is being verified', async () => {
+    const { email } = await api.registerUser();
+    const lockHolder = await lockUsers(api.database);
+    const login = api.logIn(email).then(({ status }) => status);
+    await waitUntilBlocked(api.database);
+
+    await lockHolder.query(`UPDATE users SET password_hash = 'replaced' WHERE email = $1`, [email]);
+    await lockHolder.query('COMMIT');
+
+    expect(await login).toBe(401);
   });
 
   it('answers a wrong password and an unknown email alike', async () => {

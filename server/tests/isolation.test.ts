@@ -1,5 +1,11 @@
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { createDeletion, createTreeUpserts, createUpsert, FUTURE } from './support/records';
+import {
+  createDeletion,
+  createTreeUpserts,
+  createTub,
+  createUpsert,
+  FUTURE,
+} from './support/records';
 import { setUpTestApi } from './support/testApi';
 import { TestClient } from './support/TestClient';
 
@@ -53,6 +59,26 @@ it.each(['tests', 'plans', 'completions', 'doses'] as const)(
   },
 );
 
+describe("a record with the id of another user's record", () => {
+  it.each(['tests', 'plans', 'completions', 'doses'])('lists none of their %s', async (entity) => {
+    await other.pushMutations(createUpsert('tubs', tree.tubs));
+
+    await other.sendRequest('get', `/${entity}`).expect(200, { items: [] });
+  });
+
+  it('includes none of their steps', async () => {
+    await other.pushMutations(
+      createUpsert('tubs', tree.tubs),
+      createUpsert('tests', tree.tests),
+      createUpsert('plans', tree.plans),
+    );
+
+    const { body } = await other.sendRequest('get', `/plans/${tree.plans.id}`);
+
+    expect(body.steps).toEqual([]);
+  });
+});
+
 it('gives each of several concurrent requests its own session', async () => {
   const unknown = new TestClient(api.url, { ...owner.session, token: 'unknown-token' });
   const callers = Array.from({ length: 10 }, () => [unknown, other, owner]).flat();
@@ -98,6 +124,22 @@ describe('/sync', () => {
     await other.pushMutations(...createTreeUpserts({ ...tree, tubs: renamedTub }));
 
     expect(await other.pullRecord(renamedTub.id)).toEqual(renamedTub);
+  });
+
+  it('applies a mutation whose mutationId another user has sent', async () => {
+    const mutation = createUpsert('tubs', createTub());
+    await (await api.registerUser()).pushMutations(mutation);
+
+    await other.pushMutations(mutation);
+
+    expect(await other.pullRecord(mutation.record.id)).toEqual(mutation.record);
+  });
+
+  it('accepts an id that another user has deleted', async () => {
+    const tub = createTub();
+    await (await api.registerUser()).pushMutations(createDeletion('tubs', tub));
+
+    expect(await other.pushMutations(createUpsert('tubs', tub))).toEqual([200]);
   });
 
   it("treats the deletion of another user's tub as that of an unknown id", async () => {

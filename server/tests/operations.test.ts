@@ -1,7 +1,7 @@
-import pg from 'pg';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { runMaintenanceQuery, terminateConnections } from './support/database';
 import { REJECTED_RECIPIENT, startInbox } from './support/inbox';
+import { lockUsers, waitUntilBlocked } from './support/locks';
 import { createTest, createTub, createUpsert } from './support/records';
 import { setUpTestApi } from './support/testApi';
 import { PASSWORD } from './support/TestClient';
@@ -14,20 +14,6 @@ async function setDatabaseAvailable(isAvailable: boolean) {
   if (isAvailable) return;
   onTestFinished(() => setDatabaseAvailable(true));
   await terminateConnections(database.name);
-}
-
-/** Makes every write wait until the returned connection commits. */
-async function lockUsers() {
-  const connection = new pg.Client(database.url).on('error', () => {});
-  await connection.connect();
-  onTestFinished(() => connection.end());
-  await connection.query('BEGIN; SELECT FROM users FOR UPDATE');
-  return connection;
-}
-
-function waitUntilBlocked() {
-  const text = `SELECT FROM pg_stat_activity WHERE datname = $1 AND wait_event_type = 'Lock'`;
-  return vi.waitUntil(async () => (await database.query(text, [database.name])).length > 0, 30_000);
 }
 
 it('answers /health with 200 while the database is reachable', async () => {
@@ -62,9 +48,9 @@ describe('a database outage', () => {
 
   it('during a transaction is survived without a restart', async () => {
     const client = await api.registerUser();
-    await lockUsers();
+    await lockUsers(database);
     const login = api.logIn(client.email).then(({ status }) => status);
-    await waitUntilBlocked();
+    await waitUntilBlocked(database);
 
     await runMaintenanceQuery(
       `SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = $1 AND wait_event_type = 'Lock'`,
@@ -81,9 +67,9 @@ describe('a database outage', () => {
 it('finishes an active request during shutdown', async () => {
   const instance = await api.startInstance();
   const client = await instance.registerUser();
-  const lockHolder = await lockUsers();
+  const lockHolder = await lockUsers(database);
   const write = client.pushMutations(createUpsert('tubs', createTub()));
-  await waitUntilBlocked();
+  await waitUntilBlocked(database);
 
   const stopped = instance.stop();
   await lockHolder.query('COMMIT');

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import {
   BASE_TIME,
   createDose,
+  createPlan,
   createStep,
   createTest,
   createTub,
@@ -181,6 +182,19 @@ describe('a child', () => {
     ]);
 
     expect(results).toMatchObject([{ status: 404, error: { field: 'planId' } }]);
+  });
+
+  it('cannot move to another parent in its tub', async () => {
+    const otherPlan = createPlan(tree.tests);
+    await client.pushMutations(createUpsert('plans', otherPlan));
+
+    const { results } = await client.sync([
+      createUpsert('steps', { ...tree.steps, planId: otherPlan.id }),
+    ]);
+
+    expect(results).toMatchObject([
+      { status: 409, error: { code: 'parent_mismatch', field: 'planId' } },
+    ]);
   });
 
   it('cannot move to another tub', async () => {

@@ -48,6 +48,14 @@ describe('a mutation', () => {
     expect(results).toMatchObject([{ status: 400, error: { field: `record.${field}` } }]);
   });
 
+  it('with more changedFields than a tub has fields is rejected', async () => {
+    const { results } = await client.sync([
+      createUpsert('tubs', tree.tubs, Array(100).fill('name')),
+    ]);
+
+    expect(results).toMatchObject([{ status: 400, error: { field: 'changedFields' } }]);
+  });
+
   it('with any JSON value in any field never fails the request', async () => {
     const targets = Object.entries(tree).flatMap(([entity, record]) =>
       Object.keys(record).map((field) => ({ entity, record, field })),

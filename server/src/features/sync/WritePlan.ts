@@ -12,7 +12,7 @@ import {
 import type { WriteState } from './loadWriteState';
 import type { Entity, Mutation, UpsertMutation } from './schemas';
 
-export const MAX_TUB_COUNT = 50;
+const MAX_TUB_COUNT = 50;
 
 type Deletion = RecordReference & { tubId: string };
 type Revised<Value> = Value & { revision: number };
@@ -67,7 +67,6 @@ export class WritePlan {
   applyMutation(mutation: Mutation): void {
     if (this.appliedMutationIds.has(mutation.mutationId)) return;
 
-    const previousRevision = this.revision;
     if (mutation.operation === 'delete') {
       const { entity, id, tubId } = this.versionsByKey.get(formatRecordKey(mutation)) ?? mutation;
       this.deleteRecord({ entity, id, tubId: entity === 'tubs' ? id : tubId });
@@ -78,8 +77,6 @@ export class WritePlan {
         return;
       }
     }
-    // A mutation that changed no row takes a revision too, so that a concurrent replay conflicts.
-    this.revision = Math.max(this.revision, previousRevision + 1);
     this.appliedMutationIds.add(mutation.mutationId);
     this.newMutationIds.push(mutation.mutationId);
   }

@@ -60,6 +60,7 @@ export const mutationSchema = z
         ...mutationShape,
         changedFields: z
           .array(tubFieldSchema)
+          .max(tubFieldSchema.options.length)
           .optional()
           .meta({ description: 'The fields that this edit changed. Absent means all.' }),
       }),
