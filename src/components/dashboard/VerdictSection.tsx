@@ -34,9 +34,9 @@ export function VerdictSection(): ReactElement {
   if (tests.length === 0 && !verdict.dose)
     return <FirstTestCard onPress={() => navigation.navigate('NewTest')} />;
 
-  const remainingStepCount =
-    planDetails && !planDetails.outdatedReason ? planDetails.remainingSteps.length : 0;
-  const nextAction = getNextAction(verdict, remainingStepCount, now);
+  const remainingSteps =
+    planDetails && !planDetails.outdatedReason ? planDetails.remainingSteps : [];
+  const nextAction = getNextAction(verdict, remainingSteps, now);
 
   function openNextAction(): void {
     if (nextAction.target === 'plan' && planId) navigation.navigate('ActionPlan', { planId });

@@ -3,7 +3,8 @@ import { DoseWarnings } from '@/components/doses/DoseWarnings';
 import { Button, ListGroup, ListRow, Notice } from '@/components/ui';
 import { formatTimeInSentence } from '@/domain/format/dates';
 import { findStepDose } from '@/domain/plan/describeStep';
-import { estimateRetestTime, isTickable, isUrgentStep } from '@/domain/plan/planProgress';
+import { isTickable, isUrgentStep } from '@/domain/plan/planProgress';
+import { estimateRetestTime, isHeldByWait } from '@/domain/plan/runningWait';
 import type { PlanStep } from '@/domain/types';
 import { useContent, useUnits } from '@/hooks/useAccount';
 import type { PlanDetails } from '@/hooks/usePlanDetails';
@@ -35,8 +36,7 @@ export function OpenPlanSteps({
 
   const urgentStep = outdatedReason ? undefined : remainingSteps.find(isUrgentStep);
   const nextStep = (isUrgentStepFirst && urgentStep) || remainingSteps[0];
-  // A step without a product adds nothing that could react, so a dose's wait does not hold it.
-  const isHeld = wait !== undefined && !(wait.dose && nextStep?.kind === 'action');
+  const isHeld = wait !== undefined && isHeldByWait(nextStep, wait);
   const currentStep = isHeld || outdatedReason ? undefined : nextStep;
   const retestStep = steps.find((step) => step.kind === 'retest');
 
@@ -95,7 +95,13 @@ export function OpenPlanSteps({
           )}
         </Notice>
       )}
-      {outdatedReason && (
+      {outdatedReason && wait && (
+        <>
+          <Notice tone="amber" title="Retest before the next dose" message={outdatedReason} />
+          <WaitCard wait={wait} hasNextStep={false} />
+        </>
+      )}
+      {outdatedReason && !wait && (
         <RetestPromptCard
           title="Retest before the next dose"
           message={outdatedReason}
@@ -116,7 +122,7 @@ export function OpenPlanSteps({
           <ListRow
             icon="flask"
             title="Retest after"
-            subtitle={`Around ${formatTimeInSentence(estimateRetestTime(steps, wait?.end ?? now), now)}, before anyone gets in.${retestStep ? ' Your next plan carries on from there.' : ''}`}
+            subtitle={`Around ${formatTimeInSentence(estimateRetestTime(remainingSteps, wait, now), now)}, before anyone gets in.${retestStep ? ' Your next plan carries on from there.' : ''}`}
             onPress={onRetest}
           />
         </ListGroup>

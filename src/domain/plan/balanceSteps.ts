@@ -1,5 +1,5 @@
 import { PRODUCT_IDS } from '@/domain/content/catalogue';
-import { isPhUnreliable } from '@/domain/doses/readingGuards';
+import { isBleachedZero, isSanitizerVeryHigh } from '@/domain/doses/readingGuards';
 import { MAX_PH_DOSE_COUNT } from '@/domain/doses/splitDose';
 import { assessReading } from '@/domain/readings/assessReading';
 import { buildHighAlkalinitySteps, buildHighCalciumStep } from './highReadings';
@@ -15,7 +15,10 @@ export function buildAlkalinitySteps(context: PlanContext): StepDraft[] {
 }
 
 function findPhDeferralReason(context: PlanContext): string | undefined {
-  if (isPhUnreliable(context)) {
+  if (isBleachedZero(context)) {
+    return `Your ${context.sanitizer} may really be very high, which makes the pH reading unreliable.`;
+  }
+  if (isSanitizerVeryHigh(context)) {
     return `Very high ${context.sanitizer} makes the pH reading unreliable, so a dose based on it could be wrong.`;
   }
   if (assessReading(context.test, 'totalAlkalinity', context.content)?.level === 'high') {

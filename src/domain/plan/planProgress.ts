@@ -62,8 +62,3 @@ export function findLastWait(planSteps: readonly PlanStep[]): Wait | undefined {
     )
     .sort((first, second) => second.end.getTime() - first.end.getTime())[0];
 }
-
-/** Returns when the water can be retested if the remaining steps follow `start` without a break. */
-export function estimateRetestTime(planSteps: readonly PlanStep[], start: Date): Date {
-  return addMinutes(start, sumWaitMinutes(listRemainingSteps(planSteps)));
-}

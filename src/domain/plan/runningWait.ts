@@ -1,8 +1,10 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { max } from 'date-fns/max';
 import type { Catalogue } from '@/domain/content/catalogue';
 import { findWaitingDose, getWaitEnd } from '@/domain/doses/doseLog';
 import { listDosesSinceRefill } from '@/domain/tubs/refill';
 import type { DoseRecord, PlanStep, Tub, WaterTest } from '@/domain/types';
-import { findLastWait, type Wait } from './planProgress';
+import { findLastWait, sumWaitMinutes, type Wait } from './planProgress';
 
 export interface RunningWait extends Wait {
   /** Absent when a step without a product started the wait. */
@@ -36,4 +38,19 @@ export function findRunningWait(input: RunningWaitInput): RunningWait | undefine
   const doseWait = dose && { start: new Date(dose.addedAt), end: getWaitEnd(dose), dose };
   const actionWait = findLastWait(listActionsSinceTest(steps, currentTest));
   return actionWait && actionWait.end > (doseWait?.end ?? now) ? actionWait : doseWait;
+}
+
+/** A step without a product adds nothing that could react, so the wait of a dose does not hold it. */
+export function isHeldByWait(step: PlanStep | undefined, wait: RunningWait): boolean {
+  return !(wait.dose && step?.kind === 'action');
+}
+
+/** Returns when the water can be retested if `remainingSteps` follow without a break. */
+export function estimateRetestTime(
+  remainingSteps: readonly PlanStep[],
+  wait: RunningWait | undefined,
+  now: Date,
+): Date {
+  const start = wait && isHeldByWait(remainingSteps[0], wait) ? wait.end : now;
+  return max([addMinutes(start, sumWaitMinutes(remainingSteps)), wait?.end ?? now]);
 }

@@ -1,5 +1,7 @@
 import { formatTimeInSentence } from '@/domain/format/dates';
 import { formatCount } from '@/domain/format/numbers';
+import { isHeldByWait } from '@/domain/plan/runningWait';
+import type { PlanStep } from '@/domain/types';
 import type { Verdict } from './getVerdict';
 
 export interface NextAction {
@@ -7,17 +9,20 @@ export interface NextAction {
   target: 'plan' | 'newTest' | 'drainGuide' | 'explanation';
 }
 
-/** `remainingStepCount` counts the unticked steps of an open plan that is not outdated. */
+/** `remainingSteps` are the unticked steps of an open plan that is not outdated. */
 export function getNextAction(
   { answer, cause, wait }: Verdict,
-  remainingStepCount: number,
+  remainingSteps: readonly PlanStep[],
   now: Date,
 ): NextAction {
-  const hasRemainingSteps = remainingStepCount > 0;
+  const [nextStep] = remainingSteps;
+  const hasRemainingSteps = nextStep !== undefined;
   if (cause === 'lineCleaner')
     return { headline: 'Drain and refill before anyone gets in', target: 'drainGuide' };
 
   if (wait) {
+    if (nextStep && !isHeldByWait(nextStep, wait))
+      return { headline: nextStep.title, target: 'plan' };
     const waitText = `Wait until ${formatTimeInSentence(wait.end, now)}`;
     return hasRemainingSteps
       ? { headline: `${waitText} for the next step`, target: 'plan' }
@@ -29,7 +34,7 @@ export function getNextAction(
     return { headline: 'Enjoy your soak', target: hasRemainingSteps ? 'plan' : 'explanation' };
   if (hasRemainingSteps)
     return {
-      headline: `${formatCount(remainingStepCount, 'step')} to balanced water`,
+      headline: `${formatCount(remainingSteps.length, 'step')} to balanced water`,
       target: 'plan',
     };
   return {

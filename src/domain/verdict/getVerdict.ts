@@ -1,6 +1,5 @@
 import { findProduct, type Catalogue } from '@/domain/content/catalogue';
 import { getDoseKind, listActiveDoses, outdatesTest } from '@/domain/doses/doseLog';
-import type { Wait } from '@/domain/plan/planProgress';
 import { findRunningWait, listActionsSinceTest, type RunningWait } from '@/domain/plan/runningWait';
 import { TEST_VALIDITY_HOURS } from '@/domain/readings/limits';
 import { isWithinHours } from '@/domain/time';
@@ -21,7 +20,7 @@ export interface Verdict {
   reason: string;
   /** The dose that decided the verdict. */
   dose?: DoseRecord;
-  wait?: Wait;
+  wait?: RunningWait;
 }
 
 export interface VerdictInput {
@@ -97,7 +96,13 @@ export function getVerdict(input: VerdictInput): Verdict {
   if (wait?.dose || listActionsSinceTest(steps, currentTest).length === 0) return verdict;
 
   if (verdict.answer === 'stayOut') return { ...verdict, wait };
-  return wait
-    ? { answer: 'wait', cause: 'stepSinceTest', wait, reason: 'Your last step needs time' }
-    : { answer: 'testFirst', cause: 'stepSinceTest', reason: 'Your last step changed the water' };
+  if (wait) {
+    return { answer: 'wait', cause: 'stepSinceTest', wait, reason: 'Your last step needs time' };
+  }
+  if (verdict.cause !== 'readings') return verdict;
+  return {
+    answer: 'testFirst',
+    cause: 'stepSinceTest',
+    reason: 'Your last step changed the water',
+  };
 }
