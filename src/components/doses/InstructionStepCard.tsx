@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { AppText, Badge, TaskCard } from '@/components/ui';
+import { AppText, TaskCard } from '@/components/ui';
 import type { TailoredStep } from '@/domain/content/tailoring';
 import type { DoseWarning } from '@/domain/doses/doseGuards';
 import { formatDoseSummary } from '@/domain/doses/measure';
@@ -45,7 +45,7 @@ export function InstructionStepCard({
       isDone={isDone}
       onToggle={onToggle}
       dose={dose && { amount: dose.amount, unit: dose.product.doseUnit }}
-      badge={step.isSafety && !dose && <Badge label="Safety" icon="warning" tone="amber" />}
+      isSafety={step.isSafety && !dose}
       notice={!isDone && warnings.length > 0 && <DoseWarnings warnings={warnings} />}
       isCurrent={isCurrent}
       isExpanded={isExpanded}

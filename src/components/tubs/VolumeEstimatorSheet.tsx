@@ -25,6 +25,7 @@ import {
 } from '@/domain/tubs/estimateVolume';
 import { isVolumeAccepted } from '@/domain/tubs/volumeInput';
 import type { Units } from '@/domain/types';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { SPACING } from '@/theme/metrics';
 import { TubDiagram } from './TubDiagram';
 
@@ -55,6 +56,7 @@ export function VolumeEstimatorSheet({
   const isAccepted = isVolumeAccepted(litres);
   const advice = errorMessage ?? 'Enter each measurement to see the volume.';
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isNarrow = useIsNarrow();
 
   return (
     <Sheet title="Estimate volume" isVisible={isVisible} onClose={onClose}>
@@ -64,12 +66,14 @@ export function VolumeEstimatorSheet({
         value={shape}
         onChange={(nextShape) => setMeasurements({ ...measurements, shape: nextShape })}
       />
-      {/* With the keyboard open, the diagram would push the fields out of view. */}
+      {/* With the keyboard open, this help would push the fields out of view. */}
       {!isKeyboardVisible && <TubDiagram shape={shape} />}
-      <AppText variant="small" color="secondary">
-        Measure inside the tub, at the waterline, in {LENGTH_UNIT_NAMES[units]}. For the average
-        depth, go halfway between the depth over a seat and the depth at the deepest part.
-      </AppText>
+      {!(isKeyboardVisible && isNarrow) && (
+        <AppText variant="small" color="secondary">
+          Measure inside the tub, at the waterline, in {LENGTH_UNIT_NAMES[units]}. For the average
+          depth, go halfway between the depth over a seat and the depth at the deepest part.
+        </AppText>
+      )}
       <Row align="flex-end">
         {listDimensions(shape).map((dimension) => (
           <Column key={dimension} fill gap="xs">

@@ -10,6 +10,9 @@ import { PressableScale } from './PressableScale';
 
 type ButtonVariant = 'primary' | 'secondary' | 'onAccent' | 'destructive' | 'link';
 
+/** Above this, a footer's button wraps and covers the focused field. */
+const MAX_LABEL_FONT_SCALE = 1.5;
+
 const LABEL_COLORS: Record<ButtonVariant, TextColor> = {
   primary: 'onAccent',
   secondary: 'primary',
@@ -72,6 +75,7 @@ export function Button({
             variant={isCompact ? 'bodyStrong' : 'heading'}
             color={color}
             align="center"
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             style={styles.label}
           >
             {label}
@@ -93,6 +97,7 @@ export function Button({
 const useStyles = createThemedStyles((theme) => ({
   button: {
     minHeight: CONTROL_HEIGHT,
+    maxWidth: '100%',
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.pill,

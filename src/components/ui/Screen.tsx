@@ -38,6 +38,8 @@ export function Screen({
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={FOCUSED_FIELD_OFFSET}
+        // Lets a hardware keyboard scroll content that has no control.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         refreshControl={

@@ -1,15 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { formatNumber } from '@/domain/format/numbers';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useServices } from '@/hooks/useRuntime';
 import { SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 import { AppText } from './AppText';
+import { Badge } from './Badge';
 import { Card } from './Card';
 import { CheckMark } from './CheckMark';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { PressableScale } from './PressableScale';
 import { Quantity } from './Quantity';
+
+const SAFETY_LABEL = 'Safety';
 
 interface TaskCardProps {
   title: string;
@@ -18,7 +22,7 @@ interface TaskCardProps {
   /** Omit for a read-only card. */
   onToggle?: () => void;
   dose?: { amount: number; unit: string };
-  badge?: ReactNode;
+  isSafety?: boolean;
   /** Shown below the row even while collapsed, such as the reason that a dose is held. */
   notice?: ReactNode;
   isCurrent?: boolean;
@@ -36,7 +40,7 @@ export function TaskCard({
   isDone,
   onToggle,
   dose,
-  badge,
+  isSafety = false,
   notice,
   isCurrent = false,
   isExpanded = false,
@@ -46,6 +50,8 @@ export function TaskCard({
 }: TaskCardProps): ReactElement {
   const styles = useStyles();
   const { haptics } = useServices();
+  const isNarrow = useIsNarrow();
+  const badge = isSafety && <Badge label={SAFETY_LABEL} icon="warning" tone="amber" />;
   const titleColor = isDone ? 'secondary' : 'primary';
   const doseText = dose && `${formatNumber(dose.amount)} ${dose.unit}`;
 
@@ -55,7 +61,9 @@ export function TaskCard({
         <PressableScale
           role="checkbox"
           aria-checked={isDone}
-          aria-label={[title, doseText, subtitle].filter(Boolean).join(', ')}
+          aria-label={[title, doseText, subtitle, isSafety && SAFETY_LABEL]
+            .filter(Boolean)
+            .join(', ')}
           disabled={!onToggle}
           onPress={() => {
             haptics.playSelection();
@@ -74,8 +82,9 @@ export function TaskCard({
                 {subtitle}
               </AppText>
             )}
+            {isNarrow && badge && <Row>{badge}</Row>}
           </Column>
-          {badge}
+          {!isNarrow && badge}
           {dose && (
             <Quantity value={formatNumber(dose.amount)} unit={dose.unit} color={titleColor} />
           )}
