@@ -17,6 +17,19 @@ interface HeaderProps {
   trailing?: ReactNode;
 }
 
+function Subtitle({ children }: { children: string }): ReactElement {
+  return (
+    <AppText
+      variant="small"
+      color="secondary"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+    >
+      {children}
+    </AppText>
+  );
+}
+
 export function StackHeader({ title, subtitle, trailing }: HeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
@@ -31,16 +44,7 @@ export function StackHeader({ title, subtitle, trailing }: HeaderProps): ReactEl
         >
           {title}
         </AppText>
-        {subtitle && (
-          <AppText
-            variant="small"
-            color="secondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          >
-            {subtitle}
-          </AppText>
-        )}
+        {subtitle && <Subtitle>{subtitle}</Subtitle>}
       </Column>
       {trailing}
     </Row>
@@ -61,16 +65,7 @@ export function TabHeader({
   const isNarrow = useIsNarrow();
   const titleBlock = (
     <>
-      {subtitle && (
-        <AppText
-          variant="small"
-          color="secondary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        >
-          {subtitle}
-        </AppText>
-      )}
+      {subtitle && <Subtitle>{subtitle}</Subtitle>}
       <Row gap="xs">
         <AppText
           variant={isNarrow ? 'display22' : 'display26'}
