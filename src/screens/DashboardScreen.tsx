@@ -56,7 +56,7 @@ export function DashboardScreen(): ReactElement {
     >
       <SyncNotice />
       <VerdictSection />
-      {!hasTests && <StarterGuides />}
+      {!hasTests && <StarterGuides isFilled={tub.refilledAt !== undefined} />}
       {test && readings.length > 0 && (
         <LatestTestCard
           test={test}

@@ -123,6 +123,15 @@ describe('finishing a filter guide', () => {
   });
 });
 
+it('the Dashboard stops pointing to the first fill once it is finished', async () => {
+  const { press, restartApp } = await startGuide('first-fill');
+  await press('Finish early');
+  await press("Yes, it's filled");
+  await restartApp();
+  expect(screen.getByText('Learn the water basics')).toBeOnTheScreen();
+  expect(screen.queryByText(/Start with the first fill/)).toBeNull();
+});
+
 describe.each(['drain-and-refill', 'first-fill'])('finishing %s', (guideId) => {
   it('changes nothing until the refill is confirmed', async () => {
     const { press, records } = await startGuide(guideId);
