@@ -35,15 +35,19 @@ export function TimelineList({
   const { secondaryText } = useTheme();
   const bottomClearance = useBottomClearance();
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
+  const handledEndId = useRef<string>(undefined);
 
   useScrollToTop(listRef);
   useEffect(() => {
     if (scrollToTopRequest !== undefined) listRef.current?.scrollToTop();
   }, [scrollToTopRequest]);
 
-  // FlashList reports the end again for each new `items` array, also during a load.
-  function loadOlderIfIdle(): void {
-    if (loadOlder && !loadOlder.isPending) void loadOlder.run();
+  // FlashList reports the end again for each new `items` array, even one with the same entries.
+  function loadOlderOncePerEnd(): void {
+    const lastItemId = items.at(-1)?.id;
+    if (lastItemId === handledEndId.current) return;
+    handledEndId.current = lastItemId;
+    void loadOlder?.run();
   }
 
   return (
@@ -60,11 +64,11 @@ export function TimelineList({
             label="Show older"
             variant="link"
             isLoading={loadOlder.isPending}
-            onPress={loadOlderIfIdle}
+            onPress={() => loadOlder.run()}
           />
         )
       }
-      onEndReached={loadOlderIfIdle}
+      onEndReached={loadOlderOncePerEnd}
       onEndReachedThreshold={LOAD_OLDER_DISTANCE}
       // When enabled, it scrolls the header away as a new entry is inserted at the top.
       maintainVisibleContentPosition={{ disabled: true }}
