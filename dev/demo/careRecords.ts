@@ -24,7 +24,7 @@ interface CareOptions {
   drawNumber: DrawNumber;
 }
 
-function buildCompletion(tub: Tub, taskId: string, time: Date): TaskCompletion {
+export function buildCompletionAt(tub: Tub, taskId: string, time: Date): TaskCompletion {
   const key = { tubId: tub.id, taskId, weekStart: getWeekStart(time) };
   const completedAt = time.toISOString();
   return { ...key, id: getCompletionId(key), completedAt, updatedAt: completedAt };
@@ -65,7 +65,7 @@ export function buildCompletions(options: CareOptions): TaskCompletion[] {
   );
   return [...routineWork, ...refillWork]
     .filter(({ time }) => time > startTime && addHours(time, 1) < endTime)
-    .map(({ taskId, time }) => buildCompletion(tub, taskId, time));
+    .map(({ taskId, time }) => buildCompletionAt(tub, taskId, time));
 }
 
 /** Returns the dose that each completed care step logged. */

@@ -87,7 +87,7 @@ function findLastFilterCleanDate(
   return completedAt && formatCalendarDate(new Date(completedAt));
 }
 
-/** Simulates an owner who tests each evening and follows every plan. */
+/** Simulates a user who tests each evening and follows every plan. */
 export function generateHistory(options: HistoryOptions): RecordSet {
   const { seed, now, content, testCount, latestReadings } = options;
   const drawNumber = createRandom(seed);

@@ -2,7 +2,7 @@ import type { PlanStep, Readings, Sanitizer } from '@/domain/types';
 import type { DrawNumber } from './random';
 
 /** The simulated state of the water, before a test rounds it. */
-export interface Water {
+interface Water {
   ph: number;
   totalAlkalinity: number;
   calciumHardness: number;

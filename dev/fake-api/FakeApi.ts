@@ -5,7 +5,7 @@ import { addContentRoutes } from './routes/contentRoutes';
 import { addRecordRoutes } from './routes/recordRoutes';
 import { addSyncRoutes, type SyncOptions } from './routes/syncRoutes';
 
-export interface Fault {
+interface Fault {
   /** Limits the fault to one path. */
   path?: string;
   /** Delays the response. The request itself is handled at once. */
@@ -16,7 +16,7 @@ export interface Fault {
   drop?: 'request' | 'response';
 }
 
-export interface FakeApiOptions extends SyncOptions {
+interface FakeApiOptions extends SyncOptions {
   /** The body of GET /content. */
   content: unknown;
 }

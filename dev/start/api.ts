@@ -6,7 +6,7 @@ import { SetupError } from './SetupError';
 
 const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
 
-export interface ApiOptions {
+interface ApiOptions {
   databaseUrl: string;
   ports: Ports;
   addresses: Addresses;
