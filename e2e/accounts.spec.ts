@@ -2,21 +2,24 @@ import type { Page } from '@playwright/test';
 import {
   createUniqueEmail,
   expect,
+  getButton,
+  getField,
   listMails,
   logInAgain,
   openApp,
+  readResetCode,
   seedTub,
+  signIn,
   test,
   waitForMail,
 } from './support';
-import { getButton, signIn } from './support/controls';
 
 const NEW_PASSWORD = 'a brand new password';
 
 async function submitSignUp(page: Page, email: string) {
   await openApp(page);
   await getButton(page, 'Create account').click();
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await getField(page, 'Email').fill(email);
   await page.getByLabel('Password', { exact: true }).fill(NEW_PASSWORD);
   await getButton(page, 'Create account').click();
 }
@@ -24,17 +27,13 @@ async function submitSignUp(page: Page, email: string) {
 async function requestResetCode(page: Page, email: string) {
   await openApp(page);
   await getButton(page, 'Sign in').click();
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await getField(page, 'Email').fill(email);
   await getButton(page, 'Forgot your password?').click();
   await getButton(page, 'Send code').click();
 }
 
-async function readLatestCode(email: string) {
-  return /\b\d{6}\b/.exec((await waitForMail(email)).text)![0];
-}
-
 async function submitReset(page: Page, codeText: string) {
-  await page.getByRole('textbox', { name: 'Code' }).fill(codeText);
+  await getField(page, 'Code').fill(codeText);
   await page.getByLabel('New password').fill(NEW_PASSWORD);
   await getButton(page, 'Save password and sign in').click();
 }
@@ -72,7 +71,7 @@ test('signing in to an account with a tub opens the Dashboard', async ({ page, a
 
 test('a code pasted with a space resets the password and signs in', async ({ page, account }) => {
   await requestResetCode(page, account.email);
-  const code = await readLatestCode(account.email);
+  const code = await readResetCode(account.email);
 
   await submitReset(page, `${code.slice(0, 3)} ${code.slice(3)}`);
 
@@ -82,7 +81,7 @@ test('a code pasted with a space resets the password and signs in', async ({ pag
 
 test('a wrong reset code shows an inline error', async ({ page, account }) => {
   await requestResetCode(page, account.email);
-  const code = await readLatestCode(account.email);
+  const code = await readResetCode(account.email);
 
   await submitReset(page, code === '000000' ? '111111' : '000000');
 
@@ -96,7 +95,7 @@ test('a resent code resets the password', async ({ page, account }) => {
   await expect(page.getByText('New code sent')).toBeVisible();
   await expect.poll(() => listMails(account.email)).toHaveLength(2);
 
-  await submitReset(page, await readLatestCode(account.email));
+  await submitReset(page, await readResetCode(account.email));
 
   await expect(page.getByRole('heading', { name: 'Set up your tub' })).toBeVisible();
 });

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
 import { parseContent } from '@/services/api/parseContent';
 import { buildDose, buildTest, buildTub } from '../dev/testing/fixtures';
-import { CONTRACT_TARGETS, PASSWORD } from './contract/targets';
-import { createUniqueEmail } from './support';
+import { CONTRACT_TARGETS } from './contract/targets';
+import { createUniqueEmail, DEFAULT_PASSWORD } from './support';
 
 const getOutcome = ({ status, data }) => [status, data.error?.code];
 
@@ -19,7 +19,7 @@ for (const { name, createTarget } of CONTRACT_TARGETS) {
       const { email } = await registerUser();
       const response = await client.post('/auth/register', {
         email: ` ${email.toUpperCase()} `,
-        password: PASSWORD,
+        password: DEFAULT_PASSWORD,
       });
       expect(getOutcome(response)).toEqual([409, 'email_taken']);
     });
@@ -37,7 +37,7 @@ for (const { name, createTarget } of CONTRACT_TARGETS) {
 
     test('login returns a session of the same user', async () => {
       const { email, user } = await registerUser();
-      const response = await client.post('/auth/login', { email, password: PASSWORD });
+      const response = await client.post('/auth/login', { email, password: DEFAULT_PASSWORD });
       expect(response).toMatchObject({ status: 200, data: { user, token: expect.any(String) } });
     });
 
@@ -68,7 +68,7 @@ for (const { name, createTarget } of CONTRACT_TARGETS) {
     test('a deleted account cannot log in', async () => {
       const { email, session } = await registerUser();
       expect((await session.delete('/account')).status).toBe(204);
-      const response = await client.post('/auth/login', { email, password: PASSWORD });
+      const response = await client.post('/auth/login', { email, password: DEFAULT_PASSWORD });
       expect(getOutcome(response)).toEqual([401, 'invalid_credentials']);
     });
 
@@ -133,9 +133,12 @@ for (const { name, createTarget } of CONTRACT_TARGETS) {
     });
 
     test("another user's id answers 404", async () => {
-      const [owner, stranger] = [await registerUser(), await registerUser()];
-      await owner.session.post('/tubs', tub);
-      expect(getOutcome(await stranger.session.get(`/tubs/${tub.id}`))).toEqual([404, 'not_found']);
+      const [firstUser, otherUser] = [await registerUser(), await registerUser()];
+      await firstUser.session.post('/tubs', tub);
+      expect(getOutcome(await otherUser.session.get(`/tubs/${tub.id}`))).toEqual([
+        404,
+        'not_found',
+      ]);
     });
   });
 }

@@ -1,12 +1,16 @@
 import type { Page } from '@playwright/test';
-import { expect, getTimestampHoursAgo, openApp, seedTest, seedTub, test } from './support';
+import {
+  expect,
+  getField,
+  getTimestampHoursAgo,
+  openApp,
+  seedTest,
+  seedTub,
+  test,
+} from './support';
 
 function getResult(page: Page) {
   return page.getByTestId('calculator-result');
-}
-
-function getField(page: Page, label: string) {
-  return page.getByRole('textbox', { name: label });
 }
 
 async function openCalculator(page: Page) {

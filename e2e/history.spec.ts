@@ -4,6 +4,8 @@ import { parse } from 'papaparse';
 import { getPlanDoseId } from '@/domain/plan/planProgress';
 import {
   expect,
+  getButton,
+  getField,
   getTimestampHoursAgo,
   openApp,
   seedDose,
@@ -36,11 +38,11 @@ test('acceptance 7: a new test shows the earlier plan as superseded', async ({ p
   await expect(getTestCard(page, 'pH 7.0')).toContainText('Plan open');
 
   await page.getByRole('tab', { name: 'Home' }).click();
-  await page.getByRole('button', { name: 'New test', exact: true }).click();
-  await page.getByRole('textbox', { name: 'pH', exact: true }).fill('8.1');
+  await getButton(page, 'New test').click();
+  await getField(page, 'pH').fill('8.1');
   await page.getByRole('button', { name: 'Save and see my plan' }).click();
   await expect(page.getByText('pH Down').first()).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'History' }).click();
 
   await expect(getTestCard(page, 'pH 7.0')).toContainText('Superseded');
@@ -53,7 +55,7 @@ test('an empty history leads to a new test', async ({ page, account }) => {
 
   await page.getByRole('button', { name: 'Log a water test' }).click();
 
-  await expect(page.getByRole('textbox', { name: 'pH', exact: true })).toBeVisible();
+  await expect(getField(page, 'pH')).toBeVisible();
 });
 
 test('editing a test changes its reading in the list', async ({ page, account }) => {
@@ -62,7 +64,7 @@ test('editing a test changes its reading in the list', async ({ page, account })
 
   await getTestCard(page, 'pH 7.0').click();
   await page.getByRole('button', { name: 'Edit test' }).click();
-  await page.getByRole('textbox', { name: 'pH', exact: true }).fill('7.9');
+  await getField(page, 'pH').fill('7.9');
   await page.getByRole('button', { name: /^Save/ }).click();
 
   await expect.poll(async () => (await account.pullRecords()).tests).toMatchObject([{ ph: 7.9 }]);
@@ -91,18 +93,18 @@ test('an open test says so when another phone deletes it', async ({
   page,
   context,
   account,
-  openSecondPhone,
+  openSecondDevice,
 }) => {
   await seedTest(account, await seedTub(account), { ph: 7 });
   await openHistory(page, account);
   await getTestCard(page, 'pH 7.0').click();
   await context.setOffline(true);
 
-  const secondPhone = await openSecondPhone(account);
-  await secondPhone.getByRole('tab', { name: 'History' }).click();
-  await getTestCard(secondPhone, 'pH 7.0').click();
-  await secondPhone.getByRole('button', { name: 'Delete this test' }).click();
-  await secondPhone.getByRole('button', { name: 'Delete test' }).click();
+  const secondDevice = await openSecondDevice(account);
+  await secondDevice.getByRole('tab', { name: 'History' }).click();
+  await getTestCard(secondDevice, 'pH 7.0').click();
+  await secondDevice.getByRole('button', { name: 'Delete this test' }).click();
+  await secondDevice.getByRole('button', { name: 'Delete test' }).click();
   await expect.poll(async () => (await account.pullRecords()).tests).toEqual([]);
   await context.setOffline(false);
 
@@ -114,7 +116,7 @@ test('correcting a dose stores the new amount', async ({ page, account }) => {
   await openHistory(page, account);
 
   await page.getByTestId('history-dose').click();
-  await page.getByRole('textbox', { name: 'Amount added' }).fill('12,5');
+  await getField(page, 'Amount added').fill('12,5');
   await page.getByRole('button', { name: 'Save amount' }).click();
 
   await expect(page.getByTestId('history-dose')).toContainText('12.5');

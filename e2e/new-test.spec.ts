@@ -1,12 +1,8 @@
 import type { Page } from '@playwright/test';
-import { expect, openApp, seedTub, test } from './support';
+import { expect, getField, openApp, seedTub, test } from './support';
 
 const GREEN_BORDER = 'rgb(18, 153, 90)';
 const RED_BORDER = 'rgb(224, 68, 47)';
-
-function getField(page: Page, label: string) {
-  return page.getByRole('textbox', { name: label, exact: true });
-}
 
 function getSaveButton(page: Page) {
   return page.getByRole('button', { name: 'Save and see my plan' });

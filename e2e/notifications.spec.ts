@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 import { SCHEDULED_KEY, TAP_EVENT } from '../dev/preview/notificationNames';
-import { expect, openApp, seedSettings, seedTestWithPlan, seedTub, test } from './support';
-import { getButton } from './support/controls';
+import {
+  expect,
+  getButton,
+  getField,
+  openApp,
+  seedSettings,
+  seedTestWithPlan,
+  seedTub,
+  test,
+} from './support';
 
 function readScheduled(page: Page) {
   return page.evaluate((key) => JSON.parse(localStorage.getItem(key) ?? '[]'), SCHEDULED_KEY);
@@ -87,7 +95,7 @@ test.describe("with the timer of a plan's first dose", () => {
   test('a test that supersedes the plan cancels the timer', async ({ page }) => {
     await getButton(page, 'Back').click();
     await getButton(page, 'New test').click();
-    await page.getByRole('textbox', { name: 'pH', exact: true }).fill('7.4');
+    await getField(page, 'pH').fill('7.4');
     await getButton(page, 'Save and see my plan').click();
 
     await pollScheduled(page).toEqual([]);

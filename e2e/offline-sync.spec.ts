@@ -5,6 +5,7 @@ import {
   API_URL,
   blockApi,
   expect,
+  getButton,
   logInAgain,
   openApp,
   seedTest,
@@ -17,7 +18,7 @@ const getPhTile = (page: Page, value: string) =>
   page.getByRole('button', { name: new RegExp(`^pH.*${value}`) });
 
 async function logTest(page: Page, ph: string) {
-  await page.getByRole('button', { name: 'New test', exact: true }).click();
+  await getButton(page, 'New test').click();
   await page.getByRole('textbox', { name: /^pH/ }).fill(ph);
   await page.getByRole('button', { name: 'Save and see my plan' }).click();
 }
@@ -25,14 +26,14 @@ async function logTest(page: Page, ph: string) {
 async function logTestAndReturnHome(page: Page, ph: string) {
   await logTest(page, ph);
   await expect(page.getByRole('heading', { name: 'Action plan' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, 'Back').click();
 }
 
 test('acceptance 11: a test logged offline reaches a second device after reconnecting', async ({
   page,
   context,
   account,
-  openSecondPhone,
+  openSecondDevice,
 }) => {
   await seedTub(account);
   await openApp(page, account);
@@ -49,7 +50,7 @@ test('acceptance 11: a test logged offline reaches a second device after reconne
   await expect.poll(async () => (await account.pullRecords()).tests).toHaveLength(1);
 
   await expect(page.getByText('1 change saved on this phone.')).toBeHidden();
-  await expect(getPhTile(await openSecondPhone(account), '6.9')).toBeVisible();
+  await expect(getPhTile(await openSecondDevice(account), '6.9')).toBeVisible();
 });
 
 test('a 401 returns to Welcome, and signing in again sends the queued test', async ({

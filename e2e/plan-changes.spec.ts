@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import {
   expect,
+  getButton,
+  getField,
   getTimestampHoursAgo,
   openApp,
   seedDose,
@@ -32,7 +34,7 @@ test('the Dashboard waits for a step without a product', async ({ page, account 
   await page.getByRole('button', { name: 'Open plan' }).click();
 
   await page.getByRole('button', { name: "I've done this" }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, 'Back').click();
 
   await expect(page.getByTestId('verdict-card')).toContainText(/Wait until .*, then test/);
 });
@@ -65,8 +67,8 @@ test('a plan that only explains a reading has nothing to add', async ({ page, ac
   await openApp(page, account);
 
   await page.getByRole('button', { name: 'New test' }).click();
-  await page.getByRole('textbox', { name: 'Free chlorine' }).fill('4');
-  await page.getByRole('textbox', { name: 'Total chlorine' }).fill('6');
+  await getField(page, 'Free chlorine').fill('4');
+  await getField(page, 'Total chlorine').fill('6');
   await page.getByRole('button', { name: 'Save and see my plan' }).click();
 
   await expect(page.getByRole('heading', { name: 'Nothing to add for now' })).toBeVisible();

@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test';
 import { addHours, startOfISOWeek, subDays } from 'date-fns';
 import {
   expect,
+  getButton,
   getDateDaysAgo,
+  getField,
   getTimestampHoursAgo,
   openApp,
   seedDose,
@@ -154,11 +156,11 @@ test("Sunday's shock holds Monday's Refresh step, and an ideal test gives Good t
 
   await test.step('an ideal test gives Good to go', async () => {
     await page.getByRole('button', { name: 'Test now' }).click();
-    await page.getByRole('textbox', { name: 'pH', exact: true }).fill('7.4');
-    await page.getByRole('textbox', { name: 'Free chlorine' }).fill('4');
+    await getField(page, 'pH').fill('7.4');
+    await getField(page, 'Free chlorine').fill('4');
     await page.getByRole('button', { name: 'Save and see my plan' }).click();
     await expect(page.getByRole('heading', { name: 'Water balanced' })).toBeVisible();
-    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await getButton(page, 'Back').click();
     await expect(page.getByRole('button', { name: 'Can I get in? Good to go' })).toBeVisible();
   });
 });

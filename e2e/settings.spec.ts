@@ -1,6 +1,16 @@
 import type { Page } from '@playwright/test';
-import { blockApi, expect, logInAgain, openApp, seedTub, test, type TestAccount } from './support';
-import { getButton } from './support/controls';
+import { PERMISSION_KEY } from '../dev/preview/notificationNames';
+import {
+  blockApi,
+  expect,
+  getButton,
+  getField,
+  logInAgain,
+  openApp,
+  seedTub,
+  test,
+  type TestAccount,
+} from './support';
 
 async function openSettings(page: Page, account: TestAccount) {
   await seedTub(account, { volumeLitres: 1500 });
@@ -36,7 +46,7 @@ test('a denied permission disables reminders and links to system settings', asyn
   page,
   account,
 }) => {
-  await page.addInitScript(() => localStorage.setItem('preview/notification-permission', 'denied'));
+  await page.addInitScript((key) => localStorage.setItem(key, 'denied'), PERMISSION_KEY);
 
   await openSettings(page, account);
 
@@ -48,8 +58,8 @@ test('the display name and region are saved without outer spaces', async ({ page
   await openSettings(page, account);
   await getButton(page, /^Your details/).click();
 
-  await page.getByRole('textbox', { name: 'Name' }).fill(' Sam ');
-  await page.getByRole('textbox', { name: 'Postcode or region' }).fill('Leeds ');
+  await getField(page, 'Name').fill(' Sam ');
+  await getField(page, 'Postcode or region').fill('Leeds ');
   await getButton(page, 'Save details').click();
 
   await expect
@@ -68,7 +78,7 @@ test('signing out with an unsynced change gives the count and asks', async ({ pa
   await expect(getButton(page, 'Sign out anyway')).toBeEnabled();
 });
 
-test('an owner without a tub can sign out', async ({ page, account }) => {
+test('a user without a tub can sign out', async ({ page, account }) => {
   await openApp(page, account);
   await getButton(page, 'Account').click();
 

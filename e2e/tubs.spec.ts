@@ -1,6 +1,15 @@
 import type { Page } from '@playwright/test';
-import { expect, openApp, seedSettings, seedTest, seedTub, test } from './support';
-import { getButton, signIn } from './support/controls';
+import {
+  expect,
+  getButton,
+  getField,
+  openApp,
+  seedSettings,
+  seedTest,
+  seedTub,
+  signIn,
+  test,
+} from './support';
 
 async function openTubSwitcher(page: Page) {
   await getButton(page, /switch tub$/).click();
@@ -18,7 +27,7 @@ async function deleteTub(page: Page, tubName: string) {
 }
 
 async function fillTubForm(page: Page, volumeText: string) {
-  await page.getByRole('textbox', { name: 'Water volume' }).fill(volumeText);
+  await getField(page, 'Water volume').fill(volumeText);
   await page.getByRole('radio', { name: 'Chlorine', exact: true }).click();
 }
 
@@ -73,11 +82,11 @@ test('the estimator fills in the volume of a round tub', async ({ page, account 
   await getButton(page, 'Help me estimate').click();
 
   await page.getByRole('radio', { name: 'Round' }).click();
-  await page.getByRole('textbox', { name: 'Across' }).fill('160');
-  await page.getByRole('textbox', { name: 'Depth' }).fill('40');
+  await getField(page, 'Across').fill('160');
+  await getField(page, 'Depth').fill('40');
   await getButton(page, 'Use this volume').click();
 
-  await expect(page.getByRole('textbox', { name: 'Water volume' })).toHaveValue('800');
+  await expect(getField(page, 'Water volume')).toHaveValue('800');
 });
 
 test('an added tub becomes the active one', async ({ page, account }) => {
@@ -86,7 +95,7 @@ test('an added tub becomes the active one', async ({ page, account }) => {
   await openTubSwitcher(page);
   await getButton(page, 'Add a tub').click();
 
-  await page.getByRole('textbox', { name: 'Name' }).fill('Cabin spa');
+  await getField(page, 'Name').fill('Cabin spa');
   await fillTubForm(page, '800');
   await getButton(page, 'Save tub').click();
 
@@ -110,7 +119,7 @@ test('a rename in US gallons keeps the stored litres', async ({ page, account })
   await openApp(page, account);
   await openTubSetup(page, tub.name);
 
-  await page.getByRole('textbox', { name: 'Name' }).fill('Deck spa');
+  await getField(page, 'Name').fill('Deck spa');
   await getButton(page, 'Save tub').click();
 
   await expect
@@ -148,10 +157,10 @@ test('leaving a changed form asks first and keeps the text', async ({ page, acco
   const tub = await seedTub(account);
   await openApp(page, account);
   await openTubSetup(page, tub.name);
-  await page.getByRole('textbox', { name: 'Name' }).fill('Deck spa');
+  await getField(page, 'Name').fill('Deck spa');
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Keep editing').click();
 
-  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Deck spa');
+  await expect(getField(page, 'Name')).toHaveValue('Deck spa');
 });

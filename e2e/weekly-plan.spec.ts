@@ -1,5 +1,5 @@
 import { addHours, startOfISOWeek, subDays, subHours } from 'date-fns';
-import { expect, openApp, seedTestWithPlan, seedTub, test } from './support';
+import { expect, getButton, openApp, seedTestWithPlan, seedTub, test } from './support';
 
 test('acceptance 8: ticks from Sunday are cleared on Monday and stay in history', async ({
   page,
@@ -48,7 +48,7 @@ test('a task opens its guide, which ticks it when finished', async ({ page, acco
 
   await page.getByRole('button', { name: 'Start the guide' }).click();
   await page.getByRole('button', { name: 'Finish early' }).click();
-  await page.getByRole('button', { name: 'Done', exact: true }).click();
+  await getButton(page, 'Done').click();
 
   await expect(page.getByRole('checkbox', { name: /Rinse the filter/ })).toBeChecked();
 });

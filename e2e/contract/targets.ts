@@ -4,9 +4,7 @@ import axios, { type CreateAxiosDefaults } from 'axios';
 import { createAxiosAdapter } from '../../dev/fake-api/createAxiosAdapter';
 import { FakeApi } from '../../dev/fake-api/FakeApi';
 import { seedContent } from '../../dev/testing/seedContent';
-import { API_URL, createUniqueEmail, waitForMail } from '../support';
-
-export const PASSWORD = 'warm water 38';
+import { API_URL, createUniqueEmail, DEFAULT_PASSWORD, readResetCode } from '../support';
 
 /** Its clients resolve for every status, so that a test can assert on a refusal. */
 function createTarget(config: CreateAxiosDefaults, getResetCode: (email: string) => unknown) {
@@ -14,7 +12,10 @@ function createTarget(config: CreateAxiosDefaults, getResetCode: (email: string)
 
   async function registerUser() {
     const email = createUniqueEmail();
-    const { status, data } = await client.post('/auth/register', { email, password: PASSWORD });
+    const { status, data } = await client.post('/auth/register', {
+      email,
+      password: DEFAULT_PASSWORD,
+    });
     expect(status).toBe(201);
     const session = client.create({ headers: { Authorization: `Bearer ${data.token}` } });
 
@@ -34,11 +35,7 @@ function createTarget(config: CreateAxiosDefaults, getResetCode: (email: string)
 export const CONTRACT_TARGETS = [
   {
     name: 'the real server',
-    createTarget: () =>
-      createTarget(
-        { baseURL: API_URL, proxy: false },
-        async (email) => (await waitForMail(email)).text.match(/\b\d{6}\b/)?.[0],
-      ),
+    createTarget: () => createTarget({ baseURL: API_URL, proxy: false }, readResetCode),
   },
   {
     name: 'the fake API',

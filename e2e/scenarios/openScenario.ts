@@ -1,18 +1,18 @@
 import type { Page } from '@playwright/test';
 import { expect, openApp } from '../support';
-import { OWNERS, SCENARIO_TIME } from './owners';
+import { ACCOUNT_FACTORIES, SCENARIO_TIME } from './accounts';
 import type { Step } from './steps';
 
 export interface Scenario {
   name: string;
   /** Absent for a signed-out user. */
-  owner?: keyof typeof OWNERS;
+  accountKind?: keyof typeof ACCOUNT_FACTORIES;
   /** Runs before the app opens. */
   network?: Step;
   steps?: Step[];
   /** Text that shows that the screen and its state were reached. */
   expectedText: string | RegExp;
-  /** True for the pictures in docs/screenshots. */
+  /** True for the screenshots in docs/screenshots. */
   isInDocs?: boolean;
 }
 
@@ -31,8 +31,8 @@ export async function waitForStableScreen(page: Page): Promise<void> {
 }
 
 export async function openScenario(page: Page, scenario: Scenario): Promise<void> {
-  const { owner, network, steps = [], expectedText } = scenario;
-  const account = owner && (await OWNERS[owner]());
+  const { accountKind, network, steps = [], expectedText } = scenario;
+  const account = accountKind && (await ACCOUNT_FACTORIES[accountKind]());
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.clock.install({ time: SCENARIO_TIME });
   await network?.(page);

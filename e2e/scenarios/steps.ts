@@ -6,7 +6,7 @@ export type Step = (page: Page) => Promise<unknown>;
 type Role = Parameters<Page['getByRole']>[0];
 
 /** A string matches any part of the accessible name. The first match is tapped. */
-export function tap(name: string | RegExp, role: Role = 'button'): Step {
+export function tapControl(name: string | RegExp, role: Role = 'button'): Step {
   return (page) => page.getByRole(role, { name }).first().click();
 }
 
@@ -15,7 +15,7 @@ export function tapTestId(testId: string): Step {
 }
 
 export function openTab(name: string): Step {
-  return tap(name, 'tab');
+  return tapControl(name, 'tab');
 }
 
 export function fillField(label: string, text: string, role: Role = 'textbox'): Step {

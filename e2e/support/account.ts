@@ -9,13 +9,15 @@ export interface TestAccount extends Session, SeedClient {
   password: string;
 }
 
+export const DEFAULT_PASSWORD = 'warm water 38';
+
 export function createUniqueEmail(): string {
-  return `owner-${randomUUID().slice(0, 8)}@example.com`;
+  return `user-${randomUUID().slice(0, 8)}@example.com`;
 }
 
 export async function createAccount({
   email = createUniqueEmail(),
-  password = 'warm water 38',
+  password = DEFAULT_PASSWORD,
   units = 'metric',
 }: Partial<ApiSchemas['RegisterRequest']> = {}): Promise<TestAccount> {
   const session = await createAuthClient(API_URL).register({ email, password, units });

@@ -14,3 +14,11 @@ export async function waitForMail(address: string): Promise<Mail> {
   const [mail] = await listMails(address);
   return mail;
 }
+
+/** Returns the code in the newest mail to `address`. */
+export async function readResetCode(address: string): Promise<string> {
+  const { text } = await waitForMail(address);
+  const [code] = /\b\d{6}\b/.exec(text) ?? [];
+  if (!code) throw new Error(`The newest mail to ${address} has no six-digit code`);
+  return code;
+}

@@ -1,17 +1,7 @@
 import { subDays, subHours } from 'date-fns';
 import { randomUUID } from 'node:crypto';
 import { formatCalendarDate } from '@/domain/format/dates';
-import type {
-  ActionPlan,
-  DoseRecord,
-  PlanStep,
-  Settings,
-  TaskCompletion,
-  Tub,
-  WaterTest,
-} from '@/domain/types';
-import { getCompletionId } from '@/domain/weekly/completions';
-import { getWeekStart } from '@/domain/weekly/weeks';
+import type { ActionPlan, DoseRecord, PlanStep, Settings, Tub, WaterTest } from '@/domain/types';
 import { buildPlanRecords, type PlanRecords } from '../../dev/demo/planRecords';
 import { generateHistory, type HistoryOptions } from '../../dev/demo/generateHistory';
 import { CHLORINE_PROFILE } from '../../dev/demo/profiles';
@@ -112,27 +102,6 @@ export async function seedDose(
   const dose = buildDose(productId, { tubId: tub.id, addedAt: now, updatedAt: now, ...overrides });
   await account.pushRecords({ doses: [dose] });
   return dose;
-}
-
-/** Defaults to a task completed now. `weekStart` defaults to the week of `completedAt`. */
-export async function seedCompletion(
-  account: TestAccount,
-  tub: Tub,
-  taskId: string,
-  overrides: Partial<TaskCompletion> = {},
-): Promise<TaskCompletion> {
-  const now = getCurrentTimestamp();
-  const { completedAt = now, weekStart = getWeekStart(new Date(completedAt)) } = overrides;
-  const key = { tubId: tub.id, taskId, weekStart };
-  const completion: TaskCompletion = {
-    ...key,
-    id: getCompletionId(key),
-    completedAt,
-    updatedAt: now,
-    ...overrides,
-  };
-  await account.pushRecords({ completions: [completion] });
-  return completion;
 }
 
 export async function seedSettings(

@@ -16,7 +16,7 @@ interface Fixtures {
   /** The uncaught errors and console errors of every page. The test fails unless it is empty. */
   browserErrors: string[];
   /** Opens the app with its own storage and its own session of `account`. */
-  openSecondPhone: (account: TestAccount) => Promise<Page>;
+  openSecondDevice: (account: TestAccount) => Promise<Page>;
 }
 
 const METRO_SOCKET_PATTERN = /\/(hot|message)\b/;
@@ -54,7 +54,7 @@ export const test = baseTest.extend<Fixtures>({
     await provide(context);
   },
 
-  openSecondPhone: async ({ browser, browserErrors }, provide) => {
+  openSecondDevice: async ({ browser, browserErrors }, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async (account) => {
       const context = await browser.newContext();

@@ -11,7 +11,7 @@ import {
   type TestAccount,
 } from '../support';
 
-/** An evening late in a week, so that a picture does not depend on when it is taken. */
+/** An evening late in a week, so that a screenshot does not depend on when it is taken. */
 export const SCENARIO_TIME = set(previousThursday(new Date()), { hours: 18, minutes: 15 });
 
 const TEST_COUNT = 45;
@@ -19,18 +19,21 @@ const LONG_TUB_NAME = "Grandma Wilhelmina's lakeside whirlpool";
 const LONG_DISPLAY_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley of Auchtermuchty';
 const LONG_REGION = 'Llanfairpwllgwyngyll, Isle of Anglesey';
 
-async function createOwner(profile: HistoryProfile, units?: Units): Promise<TestAccount> {
+async function createAccountWithHistory(
+  profile: HistoryProfile,
+  units?: Units,
+): Promise<TestAccount> {
   const account = await createAccount({ units });
   await seedHistory(account, { ...profile, testCount: TEST_COUNT, now: SCENARIO_TIME });
   return account;
 }
 
-function createOwnerWithReadings(latestReadings: Readings): Promise<TestAccount> {
-  return createOwner({ ...CHLORINE_PROFILE, latestReadings });
+function createAccountWithReadings(latestReadings: Readings): Promise<TestAccount> {
+  return createAccountWithHistory({ ...CHLORINE_PROFILE, latestReadings });
 }
 
 /** The accounts that a scenario can start from. */
-export const OWNERS = {
+export const ACCOUNT_FACTORIES = {
   withoutTub: () => createAccount(),
   async withoutTests() {
     const account = await createAccount();
@@ -38,23 +41,23 @@ export const OWNERS = {
     return account;
   },
   async chlorine() {
-    const account = await createOwner(CHLORINE_PROFILE);
+    const account = await createAccountWithHistory(CHLORINE_PROFILE);
     await seedSettings(account, { displayName: 'Sam' });
     return account;
   },
-  bromine: () => createOwner(BROMINE_PROFILE),
-  imperial: () => createOwner(CHLORINE_PROFILE, 'imperial'),
+  bromine: () => createAccountWithHistory(BROMINE_PROFILE),
+  imperial: () => createAccountWithHistory(CHLORINE_PROFILE, 'imperial'),
   unsafeWater: () =>
-    createOwnerWithReadings({
+    createAccountWithReadings({
       ph: 8.4,
       totalAlkalinity: 40,
       calciumHardness: 500,
       freeChlorine: 0,
     }),
-  drainOverdue: () => createOwner({ ...CHLORINE_PROFILE, waterAgeDays: 104 }),
+  drainOverdue: () => createAccountWithHistory({ ...CHLORINE_PROFILE, waterAgeDays: 104 }),
   async longNames() {
     const tub = { ...CHLORINE_PROFILE.tub, name: LONG_TUB_NAME, volumeLitres: 5000 };
-    const account = await createOwner({ ...CHLORINE_PROFILE, tub });
+    const account = await createAccountWithHistory({ ...CHLORINE_PROFILE, tub });
     await seedSettings(account, { displayName: LONG_DISPLAY_NAME, region: LONG_REGION });
     await seedTub(account, { name: 'W'.repeat(40), sanitizer: 'bromine' });
     return account;
