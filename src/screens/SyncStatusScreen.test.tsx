@@ -1,50 +1,48 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildTub } from '../../dev/testing/fixtures';
+import { pressControl } from '../../dev/testing/pressControl';
 import { advanceTime, renderApp } from '../../dev/testing/renderApp';
 
 const tubs = [buildTub()];
 
-const pressButton = (user, name) => user.press(screen.getByRole('button', { name }));
-
-async function saveTestWithNotes(user, notes) {
-  await pressButton(user, 'New test');
+async function saveTestWithNotes(notes) {
+  await pressControl('button', 'New test');
   fireEvent.changeText(screen.getByLabelText(/^pH(,|$)/), '7');
   fireEvent.changeText(screen.getByLabelText(/^Notes/), notes);
   await advanceTime();
-  await pressButton(user, 'Save and see my plan');
-  await advanceTime();
-  await pressButton(user, 'Back');
+  await pressControl('button', 'Save and see my plan');
+  await pressControl('button', 'Back');
 }
 
 /** The form accepts no text that the server refuses, so the request is altered on its way. */
 async function renderRejectedTest() {
   const context = await renderApp({ tubs });
-  const { api, user } = context;
+  const { api } = context;
   const sendRequest = api.sendRequest.bind(api);
   jest
     .spyOn(api, 'sendRequest')
     .mockImplementation((request) =>
       sendRequest(JSON.parse(JSON.stringify(request).replace('"Refused"', '"\\u0000"'))),
     );
-  await saveTestWithNotes(user, 'Refused');
-  await pressButton(user, /^1 item not synced/);
+  await saveTestWithNotes('Refused');
+  await pressControl('button', /^1 item not synced/);
   return context;
 }
 
 test('a save that is on its way shows no notice', async () => {
-  const { api, user } = await renderApp({ tubs });
+  const { api } = await renderApp({ tubs });
   api.setFault({ delayMs: 10_000 });
 
-  await saveTestWithNotes(user, 'Clear');
+  await saveTestWithNotes('Clear');
 
   expect(screen.getByRole('button', { name: 'New test' })).toBeOnTheScreen();
   expect(screen.queryByText(/saved on this phone/)).toBeNull();
 });
 
 test('the notice of a failed sync stays during a retry', async () => {
-  const { api, user } = await renderApp({ tubs });
+  const { api } = await renderApp({ tubs });
   api.setFault({ status: 503 });
-  await saveTestWithNotes(user, 'Clear');
+  await saveTestWithNotes('Clear');
   api.setFault({ delayMs: 10_000 });
 
   await advanceTime(5000);
@@ -53,28 +51,27 @@ test('the notice of a failed sync stays during a retry', async () => {
 });
 
 test('an offline start shows the last sync and the waiting changes', async () => {
-  const { services, user, restartApp } = await renderApp({ tubs });
+  const { services, restartApp } = await renderApp({ tubs });
   act(() => services.connectivity.setOnline(false));
   await advanceTime(600_000);
-  await saveTestWithNotes(user, 'Clear');
+  await saveTestWithNotes('Clear');
   await restartApp();
 
-  await pressButton(user, /^You're offline/);
+  await pressControl('button', /^You're offline/);
 
   expect(screen.getByText('Today, 18:00')).toBeOnTheScreen();
   expect(screen.getByText('1 change')).toBeOnTheScreen();
 });
 
 test('Sync now does not wait for the backoff', async () => {
-  const { api, user, serverAccount } = await renderApp({ tubs });
+  const { api, serverAccount } = await renderApp({ tubs });
   api.setFault({ status: 503 });
-  await saveTestWithNotes(user, 'Clear');
+  await saveTestWithNotes('Clear');
   await advanceTime(600_000);
-  await pressButton(user, /^Can't sync right now/);
+  await pressControl('button', /^Can't sync right now/);
   api.clearFault();
 
-  await pressButton(user, 'Sync now');
-  await advanceTime();
+  await pressControl('button', 'Sync now');
 
   expect(serverAccount.records.listRecords('tests')).toHaveLength(1);
 });
@@ -87,24 +84,22 @@ test('a rejection shows a toast and names the field', async () => {
 });
 
 test('Correct opens the test, and saving it syncs', async () => {
-  const { user, serverAccount } = await renderRejectedTest();
+  const { serverAccount } = await renderRejectedTest();
 
-  await pressButton(user, /^Correct Water test/);
+  await pressControl('button', /^Correct Water test/);
   fireEvent.changeText(await screen.findByDisplayValue('Refused'), 'Corrected');
   await advanceTime();
-  await pressButton(user, /^Save/);
-  await advanceTime();
+  await pressControl('button', /^Save/);
 
   expect(serverAccount.records.listRecords('tests')).toMatchObject([{ notes: 'Corrected' }]);
 });
 
 test('Discard asks, then removes the test', async () => {
-  const { user } = await renderRejectedTest();
+  await renderRejectedTest();
 
-  await pressButton(user, /^Discard Water test/);
-  await pressButton(user, 'Discard change');
-  await advanceTime();
-  await pressButton(user, 'Back');
+  await pressControl('button', /^Discard Water test/);
+  await pressControl('button', 'Discard change');
+  await pressControl('button', 'Back');
 
   expect(screen.getByText('Log your first water test')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { AppState } from 'react-native';
 import { buildPlanRecords } from '../../dev/demo/planRecords';
 import { buildDose, buildTest, buildTub, getHoursAgo, NOW } from '../../dev/testing/fixtures';
+import { pressControl } from '../../dev/testing/pressControl';
 import { advanceTime, renderApp } from '../../dev/testing/renderApp';
 import { returnToForeground } from '../../dev/testing/returnToForeground';
 import { seedContent } from '../../dev/testing/seedContent';
@@ -12,12 +13,8 @@ const tub = buildTub();
 
 async function openWeeklyPlan(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp({ tubs: [tub], ...options });
-  async function press(role: 'tab' | 'checkbox' | 'button', name: string | RegExp) {
-    await app.user.press(screen.getByRole(role, { name }));
-    await advanceTime();
-  }
-  await press('tab', 'Weekly');
-  return { ...app, press, records: app.serverAccount.records };
+  await pressControl('tab', 'Weekly');
+  return { ...app, records: app.serverAccount.records };
 }
 
 function getCheckbox(name: RegExp) {
@@ -28,8 +25,8 @@ beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 describe('a care step with a dose', () => {
   it('stores the dose together with the tick', async () => {
-    const { press, records } = await openWeeklyPlan();
-    await press('checkbox', /Protect/);
+    const { records } = await openWeeklyPlan();
+    await pressControl('checkbox', /Protect/);
     expect(records.listRecords('doses')).toMatchObject([
       { productId: 'scale-stain-control', amount: 30, source: 'weekly' },
     ]);
@@ -39,16 +36,16 @@ describe('a care step with a dose', () => {
   });
 
   it('withdraws the dose when it is unticked', async () => {
-    const { press, records } = await openWeeklyPlan();
-    await press('checkbox', /Protect/);
-    await press('checkbox', /Protect/);
+    const { records } = await openWeeklyPlan();
+    await pressControl('checkbox', /Protect/);
+    await pressControl('checkbox', /Protect/);
     expect(records.listRecords('doses')).toMatchObject([{ withdrawnAt: expect.any(String) }]);
     expect(records.listRecords('completions')[0]?.completedAt).toBeUndefined();
   });
 
   it('logs one dose after tick, untick and tick', async () => {
-    const { press, records } = await openWeeklyPlan();
-    for (let count = 0; count < 3; count++) await press('checkbox', /Protect/);
+    const { records } = await openWeeklyPlan();
+    for (let count = 0; count < 3; count++) await pressControl('checkbox', /Protect/);
     expect(records.listRecords('doses').map((dose) => dose.withdrawnAt)).toEqual([undefined]);
   });
 });
@@ -63,18 +60,18 @@ describe('a held step', () => {
     expect(card.getByText(/You added Chlorine Shock at 12:00 yesterday/)).toBeOnTheScreen();
   });
 
-  it('stays unticked when the owner declines', async () => {
-    const { press, records } = await openWeeklyPlan({ tests });
-    await press('checkbox', /Protect/);
-    await press('button', 'Not now');
+  it('stays unticked when the user declines', async () => {
+    const { records } = await openWeeklyPlan({ tests });
+    await pressControl('checkbox', /Protect/);
+    await pressControl('button', 'Not now');
     expect(getCheckbox(/Protect/)).not.toBeChecked();
     expect(records.listRecords('doses')).toEqual([]);
   });
 
   it('can be added after a confirmation', async () => {
-    const { press } = await openWeeklyPlan({ tests });
-    await press('checkbox', /Protect/);
-    await press('button', 'Add it anyway');
+    await openWeeklyPlan({ tests });
+    await pressControl('checkbox', /Protect/);
+    await pressControl('button', 'Add it anyway');
     expect(getCheckbox(/Protect/)).toBeChecked();
   });
 
@@ -103,26 +100,26 @@ describe('a task that resets a date', () => {
   const oldTub = buildTub({ fillDate: '2026-10-01', lastFilterCleanDate: '2026-12-01' });
 
   it('sets the filter clean date', async () => {
-    const { press, records } = await openWeeklyPlan({ tubs: [oldTub] });
-    await press('checkbox', /Deep clean/);
+    const { records } = await openWeeklyPlan({ tubs: [oldTub] });
+    await pressControl('checkbox', /Deep clean/);
     expect(records.listRecords('tubs')).toMatchObject([{ lastFilterCleanDate: '2027-01-13' }]);
   });
 
   it('restores the filter clean date when it is unticked after a restart', async () => {
-    const { press, records, restartApp } = await openWeeklyPlan({ tubs: [oldTub] });
-    await press('checkbox', /Deep clean/);
+    const { records, restartApp } = await openWeeklyPlan({ tubs: [oldTub] });
+    await pressControl('checkbox', /Deep clean/);
     await restartApp();
-    await press('tab', 'Weekly');
-    await press('checkbox', /Deep clean/);
+    await pressControl('tab', 'Weekly');
+    await pressControl('checkbox', /Deep clean/);
     expect(records.listRecords('tubs')).toMatchObject([{ lastFilterCleanDate: '2026-12-01' }]);
   });
 
   it('restores the fill date when a water change is undone', async () => {
-    const { press, records } = await openWeeklyPlan({ tubs: [oldTub] });
-    await press('checkbox', /Change the water/);
-    await press('button', "Yes, it's filled");
-    await press('checkbox', /Change the water/);
-    await press('button', 'Undo it');
+    const { records } = await openWeeklyPlan({ tubs: [oldTub] });
+    await pressControl('checkbox', /Change the water/);
+    await pressControl('button', "Yes, it's filled");
+    await pressControl('checkbox', /Change the water/);
+    await pressControl('button', 'Undo it');
     const [storedTub] = records.listRecords('tubs');
     expect([storedTub?.fillDate, storedTub?.refilledAt]).toEqual(['2026-10-01', undefined]);
   });
@@ -130,8 +127,8 @@ describe('a task that resets a date', () => {
 
 describe('weeks', () => {
   it('clears the ticks at midnight on Monday while the screen stays open', async () => {
-    const { press } = await openWeeklyPlan({ now: new Date(2027, 0, 17, 23, 59) });
-    await press('checkbox', /Wipe the waterline/);
+    await openWeeklyPlan({ now: new Date(2027, 0, 17, 23, 59) });
+    await pressControl('checkbox', /Wipe the waterline/);
     expect(getCheckbox(/Wipe the waterline/)).toBeChecked();
     await advanceTime(60_000);
     expect(getCheckbox(/Wipe the waterline/)).not.toBeChecked();
@@ -147,19 +144,19 @@ describe('weeks', () => {
 
   it('shows what was done in an earlier week', async () => {
     const completions = [buildCompletion(tub, 'wipe-waterline', subDays(NOW, 8))];
-    const { press } = await openWeeklyPlan({ completions });
-    await press('button', 'Previous week');
+    await openWeeklyPlan({ completions });
+    await pressControl('button', 'Previous week');
     expect(screen.getByText('Done on Tuesday')).toBeOnTheScreen();
   });
 
   it('loads a week that is older than the records in memory', async () => {
     const oldTub = buildTub({ createdAt: getHoursAgo(200 * 24) });
-    const { press } = await openWeeklyPlan({
+    await openWeeklyPlan({
       tubs: [oldTub],
       tests: [buildTest({ tubId: oldTub.id, ph: 7.5 })],
       completions: [buildCompletion(oldTub, 'wipe-waterline', subDays(NOW, 20 * 7))],
     });
-    for (let count = 0; count < 20; count++) await press('button', 'Previous week');
+    for (let count = 0; count < 20; count++) await pressControl('button', 'Previous week');
     expect(screen.getByText('Done on Wednesday')).toBeOnTheScreen();
   });
 

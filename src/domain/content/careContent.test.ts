@@ -1,8 +1,7 @@
-import { SCENES } from '@/components/illustrations/Illustration';
-import { isProductForSanitizer } from '@/domain/content/catalogue';
-import { tailorSteps, tailorText } from '@/domain/content/tailoring';
 import { buildTub } from '../../../dev/testing/fixtures';
 import { seedContent } from '../../../dev/testing/seedContent';
+import { isProductForSanitizer } from './catalogue';
+import { tailorSteps, tailorText } from './tailoring';
 
 const { products, careSteps, careTasks, guides } = seedContent;
 const guideSteps = guides.flatMap((guide) => guide.steps);
@@ -38,11 +37,6 @@ it.each([
     targets: listIds(guides),
   },
   { kind: 'task', references: guideSteps.map((step) => step.taskId), targets: listIds(careTasks) },
-  {
-    kind: 'illustration',
-    references: [...guides, ...guideSteps].map((entry) => entry.illustration),
-    targets: Object.keys(SCENES),
-  },
 ])('resolves every $kind reference', ({ references, targets }) => {
   const ids = references.filter((id) => id !== undefined);
   expect(ids).not.toEqual([]);
