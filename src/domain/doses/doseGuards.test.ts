@@ -52,6 +52,10 @@ test.each([
   );
 });
 
+test('filter cleaner need not wait for another product, because it stays out of the tub', () => {
+  expect(listWarningCodes('filter-cleaner', { doseRecords: logDose('ph-up', 0.1) })).toEqual([]);
+});
+
 test('a withdrawn dose gives no warning', () => {
   expect(
     listWarningCodes('clarifier', {

@@ -151,7 +151,36 @@ describe('a failed request', () => {
     expect(delaysMs).toEqual(expectedDelaysMs);
   });
 
-  test('is retried without any action of the owner', async () => {
+  test('is retried at least every 5 minutes during a long outage', async () => {
+    const { api, device } = await setUpDevices({ tubs: [tub] });
+    jest.spyOn(Math, 'random').mockReturnValue(0.5);
+    api.setFault({ status: 500 });
+    await device.sync();
+    await advanceClock(3_600_000);
+    api.requests.length = 0;
+
+    await advanceClock(300_000);
+
+    expect(listSyncRequests(api)).not.toEqual([]);
+  });
+
+  test('restarts the backoff when a sync was requested while it was in flight', async () => {
+    const { api, device } = await setUpDevices({ tubs: [tub] });
+    api.setFault({ status: 500 });
+    await device.sync();
+    await advanceClock(3_600_000);
+    api.setFault({ status: 500, delayMs: 1000 });
+    void device.account.refresh();
+    await advanceClock();
+
+    void device.account.refresh();
+    api.clearFault();
+    await advanceClock(1000 + 2000);
+
+    expect(device.account.syncStore.getState().error).toBeUndefined();
+  });
+
+  test('is retried without any action of the user', async () => {
     const { api, device, serverRecords } = await setUpDevices({ tubs: [tub] });
     api.setFault({ status: 503 });
     await device.saveTest(buildLowPhTest());

@@ -57,6 +57,18 @@ describe('two devices edit one record', () => {
 
     expect(device.snapshot.tubs).toMatchObject([{ name: 'Deck tub', fillDate: '2027-01-13' }]);
   });
+
+  test('a later fill date also replaces the time of an earlier refill', async () => {
+    const { device, otherDevice } = await setUpOfflineDevices();
+    await updateTub(device.account, tub.id, { fillDate: '2027-01-13' });
+    await advanceClock(1000);
+    await updateTub(otherDevice.account, tub.id, { fillDate: '2027-01-10' });
+
+    await reconnectInOrder(device, otherDevice);
+
+    const [{ fillDate, refilledAt }] = device.snapshot.tubs;
+    expect({ fillDate, refilledAt }).toEqual({ fillDate: '2027-01-10', refilledAt: undefined });
+  });
 });
 
 describe('plans and ticks', () => {
