@@ -23,7 +23,7 @@ function reportRejection(): void {
   showToast("A change couldn't be synced. It is still on this phone, marked Not synced.", 'error');
 }
 
-export interface AppProps {
+interface AppProps {
   services: PlatformServices;
   /** Called when the first screen can be shown. */
   onReady?: () => void;

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Screen, Skeleton, StackHeader, StateView, TabHeader } from '@/components/ui';
+import { DashboardSkeleton } from '@/components/dashboard/DashboardSkeleton';
+import { Screen, StackHeader, StateView, TabHeader } from '@/components/ui';
 import { useAccount, useOptionalContent } from '@/hooks/useAccount';
-
-const SKELETON_HEIGHTS = [180, 240, 76];
 
 function ContentUnavailable(): ReactElement {
   const account = useAccount();
@@ -20,7 +19,7 @@ function ContentUnavailable(): ReactElement {
           action={{ label: 'Try again', onPress: account.refresh }}
         />
       ) : (
-        <Skeleton label="Downloading care guides" heights={SKELETON_HEIGHTS} />
+        <DashboardSkeleton label="Downloading care guides" />
       )}
     </Screen>
   );

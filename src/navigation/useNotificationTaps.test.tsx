@@ -64,14 +64,14 @@ it('opens the tub of the notification on a cold start', async () => {
   expect(getTubSwitcher(cabinTub)).toBeOnTheScreen();
 });
 
-it('keeps a changed form when the owner keeps editing', async () => {
+it('keeps a changed form when the user keeps editing', async () => {
   const { user } = await tapOverChangedForm();
   await user.press(screen.getByRole('button', { name: 'Keep editing' }));
   await advanceTime(1000);
   expect(screen.getByDisplayValue('7.4')).toBeOnTheScreen();
 });
 
-it('opens the tub after the owner discards a changed form', async () => {
+it('opens the tub after the user discards a changed form', async () => {
   const { user } = await tapOverChangedForm();
   await user.press(screen.getByRole('button', { name: 'Discard changes' }));
   await advanceTime(1000);

@@ -14,7 +14,7 @@ export function useNotificationTaps(): void {
   const navigation = useNavigation<ScreenProps<'Tabs'>['navigation']>();
   const requestedTubId = useRoute<ScreenProps<'Tabs'>['route']>().params?.requestedTubId;
 
-  // The tub travels as a parameter, so it changes only after a changed form lets the user leave.
+  // The tub id is a route parameter, so it changes only after a changed form lets the user leave.
   useEffect(
     () =>
       notifications.subscribeToTaps(({ screen, tubId }) =>

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
+import { DashboardSkeleton } from '@/components/dashboard/DashboardSkeleton';
 import { SignOutLink } from '@/components/sync/SignOutLink';
-import { Screen, Skeleton, StateView, TabHeader } from '@/components/ui';
+import { Screen, StateView, TabHeader } from '@/components/ui';
 import { useAccount, useSyncStatus } from '@/hooks/useAccount';
 import { describeRequestFailure } from '@/services/api/describeRequestFailure';
-
-/** The cards of the Dashboard. */
-const SKELETON_HEIGHTS = [180, 240, 76];
 
 export function FirstPullScreen(): ReactElement {
   const account = useAccount();
@@ -15,7 +13,7 @@ export function FirstPullScreen(): ReactElement {
   if (error === undefined) {
     return (
       <Screen header={<TabHeader title="Evenwater" subtitle="Getting your records" />}>
-        <Skeleton label="Getting your records" heights={SKELETON_HEIGHTS} />
+        <DashboardSkeleton label="Getting your records" />
       </Screen>
     );
   }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { SaveTubFooter } from '@/components/tubs/SaveTubFooter';
-import { TubFormFields } from '@/components/tubs/TubFormFields';
+import { TUB_FORM_SUBTITLE, TubFormFields } from '@/components/tubs/TubFormFields';
 import { useTubForm } from '@/components/tubs/useTubForm';
 import { IconButton, Screen, TabHeader } from '@/components/ui';
 import { buildTubFields, createEmptyTubDraft, type TubFormValues } from '@/domain/tubs/tubForm';
@@ -29,7 +29,7 @@ export function FirstTubScreen({ navigation }: ScreenProps<'FirstTub'>): ReactEl
       header={
         <TabHeader
           title="Set up your tub"
-          subtitle="Every dose is worked out from this"
+          subtitle={TUB_FORM_SUBTITLE}
           trailing={
             <IconButton
               icon="person-outline"

@@ -104,6 +104,6 @@ function TubHistory({ params }: TubHistoryProps): ReactElement {
 export function HistoryScreen({
   route,
 }: BottomTabScreenProps<TabParamList, 'History'>): ReactElement {
-  // The key resets the scroll position and the chart when the owner switches tub.
+  // The key resets the scroll position and the chart when the user switches tub.
   return <TubHistory key={useActiveTub().id} params={route.params} />;
 }

@@ -35,7 +35,6 @@ function createTextStyle(fontFamily: string, fontSize: number): TextStyle {
 
 export const TEXT_STYLES = {
   display64: createDisplayStyle(64),
-  display44: createDisplayStyle(44),
   display38: createDisplayStyle(38),
   display26: createDisplayStyle(26),
   display22: createDisplayStyle(22),

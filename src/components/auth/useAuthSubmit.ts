@@ -5,7 +5,7 @@ import { ApiError } from '@/services/api/ApiError';
 import type { RequestFailure } from '@/services/api/describeRequestFailure';
 
 /** Maps an ApiError code to the field that shows it. */
-export type FieldErrorsByCode<Values extends FieldValues> = Record<
+type FieldErrorsByCode<Values extends FieldValues> = Record<
   string,
   { field: FieldPath<Values>; message: string } | undefined
 >;

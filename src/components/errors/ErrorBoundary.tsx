@@ -5,7 +5,7 @@ interface ErrorBoundaryState {
   hasCrashed: boolean;
 }
 
-/** Replaces a tree that failed to render, and mounts it afresh when the owner asks. */
+/** Replaces a tree that failed to render, and mounts it afresh when the user asks. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
   state: ErrorBoundaryState = { hasCrashed: false };
 

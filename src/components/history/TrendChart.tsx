@@ -27,7 +27,7 @@ interface TrendChartProps {
   now: Date;
 }
 
-/** The readout shows the latest reading until the owner touches another. */
+/** The readout shows the latest reading until the user touches another. */
 export function TrendChart({
   points,
   range,

@@ -24,7 +24,7 @@ const RISE_ANIMATION = {
   animationTimingFunction: 'ease-out',
 } as const;
 
-/** A brief celebration that rises over its parent. */
+/** A short animation of bubbles that rise over the parent view. */
 export function Bubbles(): ReactElement | null {
   if (useReducedMotion()) return null;
   return (

@@ -35,7 +35,7 @@ export function ProblemOutcome({ problem, outcome }: ProblemOutcomeProps): React
   const { tub, units } = context;
   const plan = findPlanForTest(useTubRecords('plans'), useCurrentTest()?.id);
   const items = useRemedy(outcome.steps);
-  // An owner who comes back continues after the last logged dose.
+  // A user who comes back continues after the last logged dose.
   const lastDoseIndex = items.findLastIndex(({ step }) => step.loggedDose);
   const currentItem = items.slice(lastDoseIndex + 1).find((item) => !item.isDone);
   const doneCount = items.filter((item) => item.isDone).length;

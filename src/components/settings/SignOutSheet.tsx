@@ -10,7 +10,7 @@ interface SignOutSheetProps {
   onClose: () => void;
 }
 
-/** Follows the sync that the caller starts. No button waits for it, so a stalled one traps nobody. */
+/** Shows the sync that the caller starts. Sign-out stays enabled, in case that sync stalls. */
 export function SignOutSheet({ isVisible, onClose }: SignOutSheetProps): ReactElement {
   const account = useAccount();
   const signOut = useSession((session) => session.signOut);

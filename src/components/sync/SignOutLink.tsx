@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { SignOutSheet } from '@/components/settings/SignOutSheet';
 import { Button } from '@/components/ui';
 
-/** The way out of a state from which Settings cannot be reached. */
+/** Offers sign-out on the screens from which Settings cannot be reached. */
 export function SignOutLink(): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (

@@ -1,6 +1,6 @@
 import { formatDayAndTime } from '@/domain/format/dates';
 import { findProduct } from '@/domain/content/catalogue';
-import { PARAMETER_LABELS } from '@/domain/readings/parameters';
+import { READING_FIELD_LABELS } from '@/domain/readings/waterTestForm';
 import type { Content, Tub } from '@/domain/types';
 import type { Entity, Mutation, QueueEntry, Rejection } from '@/services/sync/types';
 
@@ -27,10 +27,9 @@ const ENTITY_LABELS: Record<Entity, string> = {
   doses: 'Dose',
 };
 
-/** The fields that an owner types or picks. */
+/** The fields that a user types or picks. */
 const FIELD_LABELS: Record<string, string | undefined> = {
-  ...PARAMETER_LABELS,
-  totalChlorine: 'Total chlorine',
+  ...READING_FIELD_LABELS,
   notes: 'Notes',
   testedAt: 'Date and time',
   name: 'Name',
@@ -76,8 +75,8 @@ export function describeRejection(
   { mutation, rejection }: QueueEntry,
   context: RejectionContext,
 ): RejectionDescription {
-  const owner = mutation.operation === 'delete' ? mutation : mutation.record;
-  const tub = context.tubs.find(({ id }) => 'tubId' in owner && id === owner.tubId);
+  const target = mutation.operation === 'delete' ? mutation : mutation.record;
+  const tub = context.tubs.find(({ id }) => 'tubId' in target && id === target.tubId);
   return {
     title: ENTITY_LABELS[mutation.entity],
     detail: [describeRecord(mutation, context), tub?.name].filter(Boolean).join(' · '),

@@ -3,7 +3,7 @@ import { formatCount } from '@/domain/format/numbers';
 import { ApiError } from '@/services/api/ApiError';
 import type { Tone } from '@/theme/colors';
 
-export interface SyncFacts {
+interface SyncStatusInput {
   isOnline: boolean;
   /** The cause of the last failed sync, until one succeeds. */
   error: unknown;
@@ -31,7 +31,7 @@ export function describeSyncStatus({
   error,
   pendingCount,
   rejectedCount,
-}: SyncFacts): SyncSummary {
+}: SyncStatusInput): SyncSummary {
   if (rejectedCount > 0) {
     return {
       needsNotice: true,

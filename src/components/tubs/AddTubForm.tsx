@@ -6,7 +6,7 @@ import { useNow, useServices } from '@/hooks/useRuntime';
 import { awaitSave } from '@/services/feedback/toast';
 import { createTub } from '@/stores/actions/tubActions';
 import { SaveTubFooter } from './SaveTubFooter';
-import { TubFormFields } from './TubFormFields';
+import { TUB_FORM_SUBTITLE, TubFormFields } from './TubFormFields';
 import { useTubDiscardGuard } from './useTubDiscardGuard';
 import { useTubForm } from './useTubForm';
 
@@ -25,7 +25,7 @@ export function AddTubForm({ onSaved }: { onSaved: () => void }): ReactElement {
 
   return (
     <Screen
-      header={<StackHeader title="Add a tub" subtitle="Every dose is worked out from this" />}
+      header={<StackHeader title="Add a tub" subtitle={TUB_FORM_SUBTITLE} />}
       footer={<SaveTubFooter form={form} onSave={saveTub} />}
     >
       <TubFormFields control={form.control} />

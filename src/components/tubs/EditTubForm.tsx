@@ -14,14 +14,14 @@ import { deleteTub, updateAndActivateTub } from '@/stores/actions/tubActions';
 import { SPACING } from '@/theme/metrics';
 import { SanitizerSwitchNotice } from './SanitizerSwitchNotice';
 import { SaveTubFooter } from './SaveTubFooter';
-import { TubFormFields } from './TubFormFields';
+import { TUB_FORM_SUBTITLE, TubFormFields } from './TubFormFields';
 import { useTubDiscardGuard } from './useTubDiscardGuard';
 import { useTubForm } from './useTubForm';
 
 interface EditTubFormProps {
   tub: Tub;
   onSaved: () => void;
-  /** Called instead of `onSaved` when the owner accepts the offer of the drain guide. */
+  /** Called instead of `onSaved` when the user accepts the offer of the drain guide. */
   onOpenDrainGuide: () => void;
 }
 
@@ -72,7 +72,7 @@ export function EditTubForm({ tub, onSaved, onOpenDrainGuide }: EditTubFormProps
       header={
         <StackHeader
           title="Your tub"
-          subtitle="Every dose is worked out from this"
+          subtitle={TUB_FORM_SUBTITLE}
           trailing={<NotSyncedBadge recordId={tub.id} />}
         />
       }

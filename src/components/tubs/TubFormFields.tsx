@@ -6,6 +6,8 @@ import { TubDetailsFields } from './TubDetailsFields';
 import type { TubFormControl } from './useTubForm';
 import { VolumeField } from './VolumeField';
 
+export const TUB_FORM_SUBTITLE = 'Every dose is worked out from this';
+
 interface TubFormFieldsProps {
   control: TubFormControl;
   /** Shown below the sanitizer choice. */

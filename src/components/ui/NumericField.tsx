@@ -4,7 +4,7 @@ import { FONTS } from '@/theme/typography';
 import { AppText } from './AppText';
 import { InputFrame, type InputFrameProps } from './InputFrame';
 
-export interface NumericFieldProps extends InputFrameProps {
+interface NumericFieldProps extends InputFrameProps {
   unit?: string;
   size?: 'regular' | 'large';
 }

@@ -10,7 +10,7 @@ const SPRING_TRANSITION = {
   transitionTimingFunction: cubicBezier(0.3, 1.5, 0.6, 1),
 } as const;
 
-export interface PressableScaleProps extends Omit<PressableProps, 'style' | 'children'> {
+interface PressableScaleProps extends Omit<PressableProps, 'style' | 'children'> {
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
   /** Wide cards look best with a value closer to 1. */

@@ -17,7 +17,7 @@ export function Quantity({
   size = 'display22',
   color = 'primary',
 }: QuantityProps): ReactElement {
-  const isLarge = size === 'display64' || size === 'display44';
+  const isLarge = size === 'display64';
   const smallUnitColor = color === 'onAccent' ? 'onAccentSecondary' : 'secondary';
   return (
     <Row gap="xs" align="baseline">

@@ -1,28 +1,21 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '@/hooks/useRuntime';
 import { CONTROL_HEIGHT, SPACING } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Column, Row } from './Layout';
+import { Column } from './Layout';
 import { PressableScale } from './PressableScale';
 
 interface RadioRowProps {
   title: string;
   subtitle?: string;
-  badge?: ReactNode;
   isSelected: boolean;
   onSelect: () => void;
 }
 
 /** One choice of a vertical list. Its parent has the `radiogroup` role. */
-export function RadioRow({
-  title,
-  subtitle,
-  badge,
-  isSelected,
-  onSelect,
-}: RadioRowProps): ReactElement {
+export function RadioRow({ title, subtitle, isSelected, onSelect }: RadioRowProps): ReactElement {
   const { haptics } = useServices();
   return (
     <PressableScale
@@ -47,7 +40,6 @@ export function RadioRow({
             {subtitle}
           </AppText>
         )}
-        {badge && <Row>{badge}</Row>}
       </Column>
     </PressableScale>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { DateTimeRow, FieldError, ListGroup, SectionCaption, TextField } from '@/components/ui';
+import { DateTimeRow, FieldError, FormTextField, ListGroup, SectionCaption } from '@/components/ui';
 import { formatDay, formatTime } from '@/domain/format/dates';
 import type { WaterTestForm } from '@/domain/readings/waterTestForm';
 import { useNow } from '@/hooks/useRuntime';
@@ -41,15 +41,13 @@ export function TestedAtField({ control }: FieldProps): ReactElement {
 }
 
 export function NotesField({ control }: FieldProps): ReactElement {
-  const { field, fieldState } = useController({ control, name: 'notes' });
   return (
-    <TextField
+    <FormTextField
+      control={control}
+      name="notes"
       label="Notes"
       placeholder="Party last night, new strips…"
       multiline
-      value={field.value}
-      onChangeText={field.onChange}
-      error={fieldState.error?.message}
     />
   );
 }

@@ -17,7 +17,7 @@ export function showToast(message: string, type: 'success' | 'error' = 'success'
   });
 }
 
-/** Awaits a local write and tells the owner when it fails. Resolves to true on success. */
+/** Awaits a local write and tells the user when it fails. Resolves to true on success. */
 export async function awaitSave(write: Promise<unknown>): Promise<boolean> {
   try {
     await write;

@@ -9,7 +9,7 @@ import type {
 
 const { AndroidImportance, PermissionStatus, SchedulableTriggerInputTypes } = ExpoNotifications;
 
-/** One Android channel for each trigger type, so that the owner can silence either. */
+/** One Android channel for each trigger type, so that the user can silence either. */
 const CHANNELS = {
   weekly: { id: 'weekly-reminder', name: 'Weekly reminder', importance: AndroidImportance.DEFAULT },
   date: { id: 'wait-timers', name: 'Wait timers', importance: AndroidImportance.HIGH },

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/services/platform/types';
 
-export interface ClosableStorage extends KeyValueStorage {
+interface ClosableStorage extends KeyValueStorage {
   /** Makes later writes reject, and resolves when the writes in progress have ended. */
   close(): Promise<void>;
 }

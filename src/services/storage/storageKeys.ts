@@ -4,7 +4,7 @@ const KEY_PREFIX = 'evenwater/v1';
 export const SIGNED_IN_USER_KEY = `${KEY_PREFIX}/user`;
 export const CONTENT_KEY = `${KEY_PREFIX}/content`;
 
-export interface UserKeys {
+interface UserKeys {
   prefix: string;
   pullState: string;
   deviceState: string;

@@ -70,8 +70,10 @@ export class MutationQueue {
     const deletions = [...changes, ...accepted.map(({ mutation }) => mutation)].filter(
       ({ operation }) => operation === 'delete',
     );
-    const overtaken = this.findEntries(results, DELETED_STATUS).map(({ mutation }) => mutation);
-    const deletedIds = new Set([...deletions, ...overtaken].map(getRecordId));
+    const refusedAsDeleted = this.findEntries(results, DELETED_STATUS).map(
+      ({ mutation }) => mutation,
+    );
+    const deletedIds = new Set([...deletions, ...refusedAsDeleted].map(getRecordId));
     const { obsolete, retryable } = findRejectionUpdates(this.listEntries(), accepted, deletedIds);
     await this.saveEntries(retryable.map((entry) => ({ ...entry, rejection: undefined })));
     await this.removeEntries(obsolete);

@@ -13,7 +13,7 @@ import { listUnresolvedRejections } from './rejections';
 import { reuseIfEqual } from './reuseIfEqual';
 import type { BuildEdits, Mutation, Snapshot, SyncResponse } from './types';
 
-export interface ReplicaOptions {
+interface ReplicaOptions {
   userId: string;
   storage: KeyValueStorage;
   createId: () => string;
@@ -33,7 +33,7 @@ export class Replica {
   private constructor(
     private readonly options: ReplicaOptions,
     private readonly table: RecordTable,
-    private readonly window: RecordWindow,
+    private readonly recordWindow: RecordWindow,
     private readonly queue: MutationQueue,
     readonly pullState: PullState,
   ) {
@@ -47,9 +47,9 @@ export class Replica {
       MutationQueue.open(options.storage, keys.queuePrefix),
       PullState.open(options.storage, keys.pullState),
     ]);
-    const window = await RecordWindow.open(table, options.getNow());
-    await loadVisibleRecords(window, queue.listMutations());
-    return new Replica(options, table, window, queue, pullState);
+    const recordWindow = await RecordWindow.open(table, options.getNow());
+    await loadVisibleRecords(recordWindow, queue.listMutations());
+    return new Replica(options, table, recordWindow, queue, pullState);
   }
 
   listPendingMutations(): Mutation[] {
@@ -78,18 +78,18 @@ export class Replica {
   discardRejected(recordId: string): Promise<void> {
     return this.runAndPublish(async () => {
       await this.queue.discardRejected(recordId);
-      await loadVisibleRecords(this.window, this.queue.listMutations());
+      await loadVisibleRecords(this.recordWindow, this.queue.listMutations());
     });
   }
 
   /** Adds the records of a tub from `startDate` on to the snapshot, or all without a date. */
   loadRecordsSince(tubId: string, startDate?: Date): Promise<void> {
-    return this.runAndPublish(() => this.window.includeRecordsSince(tubId, startDate));
+    return this.runAndPublish(() => this.recordWindow.includeRecordsSince(tubId, startDate));
   }
 
   /** Adds the next few older months of a tub to the snapshot. */
   loadOlderRecords(tubId: string): Promise<void> {
-    return this.runAndPublish(() => this.window.includeOlderRecords(tubId));
+    return this.runAndPublish(() => this.recordWindow.includeOlderRecords(tubId));
   }
 
   /** Resolves when every operation that has been started is finished. */
@@ -101,7 +101,7 @@ export class Replica {
   private async enqueueEdits(buildEdits: BuildEdits): Promise<void> {
     const snapshot = this.snapshotStore.getState();
     const ownMutations = this.createMutations(buildEdits, snapshot);
-    const records = await loadVisibleRecords(this.window, [
+    const records = await loadVisibleRecords(this.recordWindow, [
       ...this.queue.listMutations(),
       ...ownMutations,
     ]);
@@ -130,10 +130,10 @@ export class Replica {
   }
 
   private buildSnapshot(previous: Snapshot | undefined): Snapshot {
-    const { window, queue, pullState } = this;
+    const { recordWindow, queue, pullState } = this;
     const rejectedEntries = listUnresolvedRejections(queue.listEntries());
     return {
-      ...buildVisibleRecords(window, queue.listMutations(), previous),
+      ...buildVisibleRecords(recordWindow, queue.listMutations(), previous),
       pendingCount: new Set(queue.listPending().map((entry) => entry.commitSequence)).size,
       rejectedEntries: reuseIfEqual(rejectedEntries, previous?.rejectedEntries),
       hasCompletedFirstPull: pullState.getLastSyncedAt() !== undefined,

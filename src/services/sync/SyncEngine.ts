@@ -8,7 +8,7 @@ const MAX_RETRY_DELAY_MS = 300_000;
 
 export type SyncPhase = 'idle' | 'syncing' | 'failed';
 
-export interface SyncEngineOptions {
+interface SyncEngineOptions {
   userId: string;
   replica: Replica;
   api: Pick<AccountApi, 'sync'>;

@@ -16,9 +16,9 @@ function sortNewestFirst<Sorted extends { id: string }>(
   });
 }
 
-/** Returns the records in `window` with `mutations` applied on top. */
+/** Returns the records in `recordWindow` with `mutations` applied on top. */
 export function buildVisibleRecords(
-  window: RecordWindow,
+  recordWindow: RecordWindow,
   mutations: readonly Mutation[],
   previous?: VisibleRecords,
 ): VisibleRecords {
@@ -30,23 +30,28 @@ export function buildVisibleRecords(
     const scopeMutations = mutations.filter(
       (mutation) => mutation.operation === 'upsert' && getPartition(mutation).scope === scope,
     );
-    return overlayMutations(entity, window.listRecords(scope, entity), scopeMutations, deletedIds);
+    return overlayMutations(
+      entity,
+      recordWindow.listRecords(scope, entity),
+      scopeMutations,
+      deletedIds,
+    );
   }
 
   function buildTubRecords(tubId: string): TubRecords {
-    const earlier = previous?.recordsByTubId[tubId];
+    const previousRecords = previous?.recordsByTubId[tubId];
     const tests = sortNewestFirst(listRecords(tubId, 'tests'), (test) => test.testedAt);
     const plans = sortNewestFirst(listRecords(tubId, 'plans'), (plan) => plan.createdAt);
     const doses = sortNewestFirst(listRecords(tubId, 'doses'), (dose) => dose.addedAt);
     const records = {
-      tests: reuseIfEqual(tests, earlier?.tests),
-      plans: reuseIfEqual(plans, earlier?.plans),
-      doses: reuseIfEqual(doses, earlier?.doses),
-      steps: reuseIfEqual(listRecords(tubId, 'steps'), earlier?.steps),
-      completions: reuseIfEqual(listRecords(tubId, 'completions'), earlier?.completions),
-      hasOlderRecords: window.hasOlderRecords(tubId),
+      tests: reuseIfEqual(tests, previousRecords?.tests),
+      plans: reuseIfEqual(plans, previousRecords?.plans),
+      doses: reuseIfEqual(doses, previousRecords?.doses),
+      steps: reuseIfEqual(listRecords(tubId, 'steps'), previousRecords?.steps),
+      completions: reuseIfEqual(listRecords(tubId, 'completions'), previousRecords?.completions),
+      hasOlderRecords: recordWindow.hasOlderRecords(tubId),
     };
-    return reuseIfEqual(records, earlier);
+    return reuseIfEqual(records, previousRecords);
   }
 
   const tubs = sortNewestFirst(
@@ -60,18 +65,18 @@ export function buildVisibleRecords(
   };
 }
 
-/** Widens `window` to each mutation and to the latest test of each tub, then builds the records. */
+/** Widens `recordWindow` to each mutation and to the latest test of each tub, then builds the records. */
 export async function loadVisibleRecords(
-  window: RecordWindow,
+  recordWindow: RecordWindow,
   mutations: readonly Mutation[],
 ): Promise<VisibleRecords> {
-  await window.includeMutations(mutations);
-  const records = buildVisibleRecords(window, mutations);
+  await recordWindow.includeMutations(mutations);
+  const records = buildVisibleRecords(recordWindow, mutations);
   const [incompleteTubId] =
     Object.entries(records.recordsByTubId).find(
       ([, { tests, hasOlderRecords }]) => tests.length === 0 && hasOlderRecords,
     ) ?? [];
   if (!incompleteTubId) return records;
-  await window.includeOlderRecords(incompleteTubId);
-  return loadVisibleRecords(window, mutations);
+  await recordWindow.includeOlderRecords(incompleteTubId);
+  return loadVisibleRecords(recordWindow, mutations);
 }

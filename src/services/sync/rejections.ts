@@ -12,7 +12,7 @@ function hasParentIn({ mutation }: QueueEntry, recordIds: ReadonlySet<string>): 
 }
 
 /** True when `entry` was rejected only because one of `parentIds` had not reached the server. */
-export function isOrphanOf(entry: QueueEntry, parentIds: ReadonlySet<string>): boolean {
+function isOrphanOf(entry: QueueEntry, parentIds: ReadonlySet<string>): boolean {
   return entry.rejection?.status === MISSING_PARENT_STATUS && hasParentIn(entry, parentIds);
 }
 
@@ -31,7 +31,7 @@ export function listRejectedWithOrphans(
 }
 
 /**
- * Returns the rejections that the owner must correct or discard: one for each record, without the
+ * Returns the rejections that the user must correct or discard: one for each record, without the
  * records that have a later edit queued and without the orphans of another queued record.
  */
 export function listUnresolvedRejections(entries: readonly QueueEntry[]): QueueEntry[] {
@@ -42,8 +42,8 @@ export function listUnresolvedRejections(entries: readonly QueueEntry[]): QueueE
   );
 }
 
-export interface RejectionUpdates {
-  /** Replaced by a later edit of the whole record, or made moot by a deletion. */
+interface RejectionUpdates {
+  /** Replaced by a later edit of the whole record, or belonging to a deleted record. */
   obsolete: QueueEntry[];
   /** Orphans whose parent has now reached the server. */
   retryable: QueueEntry[];

@@ -79,7 +79,7 @@ export interface VisibleRecords {
 export interface Snapshot extends VisibleRecords {
   /** The number of commits that are waiting to be sent. A test and its plan count once. */
   pendingCount: number;
-  /** One entry for each record that the owner must correct or discard. */
+  /** One entry for each record that the user must correct or discard. */
   rejectedEntries: readonly QueueEntry[];
   hasCompletedFirstPull: boolean;
 }
