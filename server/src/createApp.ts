@@ -42,15 +42,16 @@ export function createApp({ config, logger, ...dependencies }: AppDependencies):
 
   app.use(createRequestLogger(logger));
   app.use(helmet());
-  app.use(
-    cors({
-      origin: config.CORS_ORIGINS,
-      allowedHeaders: ['Authorization', 'Content-Type', 'If-None-Match'],
-      exposedHeaders: ['ETag', 'Retry-After'],
-      maxAge: PREFLIGHT_MAX_AGE_SECONDS,
-    }),
-  );
-  app.use(compression());
+  if (config.CORS_ORIGINS.length > 0) {
+    app.use(
+      cors({
+        origin: config.CORS_ORIGINS,
+        allowedHeaders: ['Authorization', 'Content-Type', 'If-None-Match'],
+        exposedHeaders: ['ETag', 'Retry-After'],
+        maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+      }),
+    );
+  }
   app.use((_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
     next();
@@ -59,8 +60,8 @@ export function createApp({ config, logger, ...dependencies }: AppDependencies):
 
   app.use('/health', createHealthRouter(database));
   app.use('/auth', createAuthRouter({ ...dependencies, rateLimits, requireSession }));
-  app.use('/sync', requireSession, createSyncRouter(database.$client));
-  app.use('/content', requireSession, createContentRouter(database, logger));
+  app.use('/sync', requireSession, compression(), createSyncRouter(database.$client));
+  app.use('/content', requireSession, compression(), createContentRouter(database, logger));
   app.use('/account', requireSession, createAccountRouter(database, rateLimits));
   for (const resource of RESOURCES) {
     app.use(`/${resource.entity}`, requireSession, createRecordRouter(database.$client, resource));

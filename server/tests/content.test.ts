@@ -48,6 +48,10 @@ describe('GET /content', () => {
     await client.sendRequest('get', '/content').set(headers).expect(304);
   });
 
+  it('is compressed', async () => {
+    await client.sendRequest('get', '/content').expect('Content-Encoding', 'gzip');
+  });
+
   it('delivers an SQL edit to a client that holds the earlier ETag', async () => {
     const etag = await getEtag();
     await query(`UPDATE parameter_ranges SET ideal_high = 7.6 WHERE parameter = 'ph'`);

@@ -58,6 +58,14 @@ it("returns another device's write before the caller's own", async () => {
   expect(changes).toMatchObject([{ record: otherTest }, { record: ownTest }]);
 });
 
+it('compresses a large response', async () => {
+  await client.saveTubTree();
+
+  await client
+    .sendRequest('post', '/sync', { userId: client.userId, cursor: 0, mutations: [] })
+    .expect('Content-Encoding', 'gzip');
+});
+
 it('returns nothing at the current cursor', async () => {
   await client.saveTubTree();
   const { cursor } = await client.sync();

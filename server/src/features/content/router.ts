@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import type { Logger } from 'pino';
 import type { Database } from '../../database/connection';
+import { sendRawJson } from '../../http/sendRawJson';
 import { computeSha256 } from '../auth/hashing';
 import { publishContent } from './publishContent';
 import { contentVersion } from './tables';
@@ -30,6 +31,6 @@ export function createContentRouter(database: Database, logger: Logger): Router 
     response.setHeader('ETag', `W/"${hash}"`);
     // `request.fresh` is false under `Cache-Control: no-cache`, which fetch adds to this request.
     if (request.headers['if-none-match']?.includes(hash)) response.status(304).end();
-    else response.type('json').send(json);
+    else sendRawJson(response, json);
   });
 }

@@ -3,7 +3,7 @@ import { Router } from 'express';
 import type pg from 'pg';
 import { HttpError } from '../../http/HttpError';
 import { parseInput } from '../../http/parseInput';
-import { sendJsonWithRawField } from '../../http/sendJsonWithRawField';
+import { sendJsonWithRawField, sendRawJson } from '../../http/sendRawJson';
 import { mutationSchema } from '../sync/schemas';
 import { writeMutations } from '../sync/writeMutations';
 import { RecordReader } from './RecordReader';
@@ -45,13 +45,13 @@ export function createRecordRouter(pool: pg.Pool, resource: Resource): Router {
 
   router.post('/', async (request, response) => {
     const json = await saveRecord(response.locals.session.userId, parseInput(schema, request.body));
-    response.status(201).type('json').send(json);
+    sendRawJson(response.status(201), json);
   });
 
   router.get('/:id', async (request, response) => {
     const { id } = parseInput(recordParamsSchema, request.params);
     const { json } = await reader.getRecord(response.locals.session.userId, id);
-    response.type('json').send(json);
+    sendRawJson(response, json);
   });
 
   router.put('/:id', async (request, response) => {
@@ -64,7 +64,7 @@ export function createRecordRouter(pool: pg.Pool, resource: Resource): Router {
       });
     }
     await reader.getRecord(userId, id);
-    response.type('json').send(await saveRecord(userId, body));
+    sendRawJson(response, await saveRecord(userId, body));
   });
 
   router.delete('/:id', async (request, response) => {

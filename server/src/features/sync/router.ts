@@ -2,7 +2,7 @@ import { Router } from 'express';
 import type pg from 'pg';
 import { HttpError } from '../../http/HttpError';
 import { createValidationError, parseInput } from '../../http/parseInput';
-import { sendJsonWithRawField } from '../../http/sendJsonWithRawField';
+import { sendJsonWithRawField } from '../../http/sendRawJson';
 import { pullChanges, pullFromMemory } from './pullChanges';
 import {
   mutationSchema,
