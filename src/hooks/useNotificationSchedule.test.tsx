@@ -50,7 +50,7 @@ it('does not schedule again after a restart', async () => {
   expect(notifications.schedule).not.toHaveBeenCalled();
 });
 
-it('tells the owner when scheduling fails', async () => {
+it('tells the user when scheduling fails', async () => {
   await renderWithReminder('granted', (notifications) =>
     jest.spyOn(notifications, 'schedule').mockRejectedValue(new Error('scheduling failed')),
   );

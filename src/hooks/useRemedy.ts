@@ -9,7 +9,7 @@ import { useAccount, useUnits } from './useAccount';
 import { useConfirmDose } from './useConfirmDose';
 import { useWaterState } from './useWaterState';
 
-export interface RemedyItem {
+interface RemedyItem {
   step: RemedyStep;
   isDone: boolean;
   /** "Added at 18:05", once the dose of the step is logged. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { describeRequestFailure, type RequestFailure } from '@/services/api/describeRequestFailure';
 
-export interface RequestState {
+interface RequestState {
   isPending: boolean;
   /** Describes the rejection of the last request, until the next one starts. */
   failure: RequestFailure | undefined;
@@ -9,7 +9,7 @@ export interface RequestState {
   runRequest: (sendRequest: () => Promise<void>) => Promise<void>;
 }
 
-/** Tracks a server call that the owner has to wait for. */
+/** Tracks a server call that the user has to wait for. */
 export function useRequest(): RequestState {
   const [isPending, setIsPending] = useState(false);
   const [failure, setFailure] = useState<RequestFailure>();

@@ -35,7 +35,7 @@ export interface Trend {
   selectPeriod: (period: TrendPeriod) => void;
 }
 
-/** Holds the owner's choice, which the parameter of each new `request` replaces. */
+/** Holds the user's choice, which the parameter of each new `request` replaces. */
 function useChosenParameter(request: TrendRequest): [Parameter, (parameter: Parameter) => void] {
   const [parameter, setParameter] = useState(request?.parameter ?? DEFAULT_PARAMETER);
   const [appliedRequest, setAppliedRequest] = useState(request);

@@ -14,7 +14,7 @@ import {
   StateView,
 } from '@/components/ui';
 import { findProduct, isProductForSanitizer } from '@/domain/content/catalogue';
-import { describeWrongSanitizer } from '@/domain/products/describeDose';
+import { describeWrongSanitizer } from '@/domain/products/describeProduct';
 import { useTailoringContext } from '@/hooks/useActiveTub';
 import type { ScreenProps } from '@/navigation/routes';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { OfferCard } from '@/components/doses/OfferCard';
 import { DoseWarnings } from '@/components/doses/DoseWarnings';
+import { OfferCard } from '@/components/doses/OfferCard';
 import { Button, Notice, TaskCard } from '@/components/ui';
 import { formatWorking } from '@/domain/calculator/formatWorking';
 import type { DoseResult } from '@/domain/calculator/types';
 import type { SplitDose } from '@/domain/doses/splitDose';
 import { formatDuration, formatTimeInSentence } from '@/domain/format/dates';
-import { describeDosedWater } from '@/domain/products/describeDose';
+import { describeDosedWater } from '@/domain/products/describeProduct';
 import { useTailoringContext } from '@/hooks/useActiveTub';
 import { useNow } from '@/hooks/useRuntime';
 import { useSplitDose } from '@/hooks/useSplitDose';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { DoseFigure } from '@/components/doses/DoseFigure';
 import { AccentCard, AccentCardHeader, AppText, Badge, Button } from '@/components/ui';
 import { calculateAmount } from '@/domain/doses/doseAmount';
-import { describeDosedWater, describeEffect } from '@/domain/products/describeDose';
+import { describeDosedWater, describeEffect } from '@/domain/products/describeProduct';
 import type { Product, Tub, Units } from '@/domain/types';
 
 interface ProductDoseCardProps {

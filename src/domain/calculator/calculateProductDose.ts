@@ -7,10 +7,10 @@ import type { WaterState } from '@/domain/doses/waterState';
 import { formatNumber, formatReadingChange } from '@/domain/format/numbers';
 import { getMaxAlkalinityDrop, MIN_PH_FOR_ACID } from '@/domain/plan/highReadings';
 import { createDoseSteps } from '@/domain/plan/stepDrafts';
-import { describeWrongSanitizer } from '@/domain/products/describeDose';
 import { VERY_HIGH_SANITIZER_PPM } from '@/domain/readings/limits';
 import { convertToTenths, getSanitizerParameter } from '@/domain/readings/parameters';
 import type { Product } from '@/domain/types';
+import { describeWrongSanitizer } from '../products/describeProduct';
 import {
   createAdvice,
   createIncompleteResult,
@@ -107,7 +107,7 @@ function calculateDisinfectingDose(request: ChangeRequest, water: WaterState): C
   });
 }
 
-/** Applies the plan's formula, caps and limits to a change that the owner chose. */
+/** Applies the plan's formula, caps and limits to a change that the user chose. */
 export function calculateProductDose(
   product: Product,
   { change, currentValue, ph }: CalculatorInput,

@@ -3,11 +3,11 @@ import { getRange, type Catalogue } from '@/domain/content/catalogue';
 import { estimateFreeChlorine, type WaterState } from '@/domain/doses/waterState';
 import { formatReading } from '@/domain/format/numbers';
 import { parseNumberInput } from '@/domain/format/parseNumberInput';
-import { SHOCK_TARGET_PPM } from '@/domain/plan/sanitizerSteps';
-import { getIdealMiddle } from '@/domain/plan/stepDrafts';
 import { assessReading, type AssessedReading } from '@/domain/readings/assessReading';
 import { createReadingSchema } from '@/domain/readings/waterTestForm';
 import type { ParameterRange, Product, Readings } from '@/domain/types';
+import { getIdealMiddle } from '../readings/assessReading';
+import { SHOCK_TARGET_PPM } from '../readings/limits';
 import { getSubjectParameter, isLoweringProduct } from './subjects';
 import type { AdjustableParameter, CalculatorInput, CalculatorSubject } from './types';
 

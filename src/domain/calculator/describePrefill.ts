@@ -3,7 +3,7 @@ import { formatReading } from '@/domain/format/numbers';
 import { formatTestAge } from '@/domain/readings/formatTestAge';
 import type { AdjustableParameter } from './types';
 
-export interface PrefillDescription {
+interface PrefillDescription {
   message: string;
   isOutdated: boolean;
 }

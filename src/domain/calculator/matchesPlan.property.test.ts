@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { getProduct, getRange } from '@/domain/content/catalogue';
 import { buildActionPlan } from '@/domain/plan/buildActionPlan';
-import { getIdealMiddle } from '@/domain/plan/stepDrafts';
 import { getSanitizerParameter } from '@/domain/readings/parameters';
 import type { Readings, Tub } from '@/domain/types';
 import {
@@ -12,6 +11,7 @@ import {
 import { buildWaterState } from '../../../dev/testing/buildWaterState';
 import { buildTest } from '../../../dev/testing/fixtures';
 import { seedContent } from '../../../dev/testing/seedContent';
+import { getIdealMiddle } from '../readings/assessReading';
 import { calculateProductDose } from './calculateProductDose';
 import { calculateReadingDose } from './calculateReadingDose';
 import type { CalculatorResult } from './types';

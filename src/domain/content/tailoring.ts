@@ -52,7 +52,7 @@ export function tailorText(text: string, { tub, units, content }: TailoringConte
   return text.replace(/\{(\w+)\}/g, (placeholder, name: string) => values[name] ?? placeholder);
 }
 
-export function tailorStep(step: InstructionStep, context: TailoringContext): TailoredStep {
+function tailorStep(step: InstructionStep, context: TailoringContext): TailoredStep {
   const { tub, content } = context;
   const productId = (tub.sanitizer === 'bromine' && step.bromineProductId) || step.productId;
   const product = productId ? getProduct(content, productId) : undefined;

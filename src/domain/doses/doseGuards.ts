@@ -46,7 +46,7 @@ export interface DoseGuardInput extends WaterState {
   splitDoseIds?: readonly string[];
 }
 
-export function describeDose(
+export function describeLoggedDose(
   dose: DoseRecord,
   { content, now }: Pick<DoseGuardInput, 'content' | 'now'>,
 ): string {
@@ -65,7 +65,7 @@ function listSwitchWarnings(input: DoseGuardInput): DoseWarning[] {
   return [
     {
       code: 'otherSanitizer',
-      message: `${describeDose(otherDose, input)} Drain and refill before you add any ${tub.sanitizer}.`,
+      message: `${describeLoggedDose(otherDose, input)} Drain and refill before you add any ${tub.sanitizer}.`,
     },
   ];
 }
@@ -79,12 +79,14 @@ function listRepeatWarnings(input: DoseGuardInput): DoseWarning[] {
     return [
       {
         code: 'secondShock',
-        message: `${describeDose(recentShock, input)} A second shock within 48 hours is rarely needed.`,
+        message: `${describeLoggedDose(recentShock, input)} A second shock within 48 hours is rarely needed.`,
       },
     ];
   }
   const recentDose = findRecentDose(otherDoses, product.id, now);
-  return recentDose ? [{ code: 'addedRecently', message: describeDose(recentDose, input) }] : [];
+  return recentDose
+    ? [{ code: 'addedRecently', message: describeLoggedDose(recentDose, input) }]
+    : [];
 }
 
 function listWaitWarnings({ product, content, doseRecords, now }: DoseGuardInput): DoseWarning[] {

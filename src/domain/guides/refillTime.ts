@@ -7,7 +7,7 @@ import type { GuideRun } from './guideRun';
 /** Older progress belongs to an abandoned run and does not date the refill. */
 const MAX_REFILL_AGE_MS = 48 * millisecondsInHour;
 
-export interface RefillInput {
+interface RefillInput {
   /** Undefined when the refill is reported without the guide. */
   run: GuideRun | undefined;
   tests: readonly WaterTest[];

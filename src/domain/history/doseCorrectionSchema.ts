@@ -1,4 +1,4 @@
-import { object, string, type InferType } from 'yup';
+import { object, string } from 'yup';
 import { formatNumber } from '@/domain/format/numbers';
 import { parseNumberInput } from '@/domain/format/parseNumberInput';
 
@@ -23,5 +23,3 @@ export const doseCorrectionSchema = object({
       return message === undefined || context.createError({ message });
     }),
 });
-
-export type DoseCorrectionValues = InferType<typeof doseCorrectionSchema>;

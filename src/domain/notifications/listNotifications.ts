@@ -57,7 +57,7 @@ function buildWaitNotification(
   };
 }
 
-export interface NotificationInput {
+interface NotificationInput {
   settings: ReminderSettings | undefined;
   tubHistories: readonly TubHistory[];
   content: Catalogue | undefined;

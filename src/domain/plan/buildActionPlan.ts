@@ -16,7 +16,7 @@ const RETEST_STEP: StepDraft = {
   waitMinutes: MIN_WAIT_MINUTES,
 };
 
-export interface ActionPlanInput {
+interface ActionPlanInput {
   tub: DosedTub & Pick<Tub, 'sanitizer'>;
   test: PlanContext['test'];
   content: Catalogue;
@@ -24,7 +24,7 @@ export interface ActionPlanInput {
   doseRecords?: readonly LoggedDose[];
 }
 
-export interface BuiltPlan {
+interface BuiltPlan {
   outcome: ActionPlan['outcome'];
   steps: (StepDraft & Pick<PlanStep, 'order' | 'done'>)[];
 }

@@ -1,6 +1,6 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { findProduct, isProductForSanitizer, type Catalogue } from '@/domain/content/catalogue';
-import { describeDose } from '@/domain/doses/doseGuards';
+import { describeLoggedDose } from '@/domain/doses/doseGuards';
 import { outdatesTest } from '@/domain/doses/doseLog';
 import { listDosesSinceTest } from '@/domain/doses/waterState';
 import { TEST_VALIDITY_HOURS } from '@/domain/readings/limits';
@@ -11,7 +11,7 @@ import { buildActionPlan } from './buildActionPlan';
 import { getPlanDoseId, listRemainingSteps } from './planProgress';
 import type { StepDraft } from './types';
 
-export interface OutdatedPlanInput {
+interface OutdatedPlanInput {
   test: WaterTest;
   planSteps: readonly PlanStep[];
   tub: Tub;
@@ -56,7 +56,7 @@ function describeUnplannedDose(input: OutdatedPlanInput): string | undefined {
 
   for (const dose of relevantDoses) {
     const step = planSteps.find(({ id }) => getPlanDoseId(id) === dose.id);
-    if (!step) return `${describeDose(dose, input)} This plan doesn't allow for that dose.`;
+    if (!step) return `${describeLoggedDose(dose, input)} This plan doesn't allow for that dose.`;
     if (dose.amount > (step.amount ?? Infinity)) {
       return `You added more ${step.title} than this plan allows for.`;
     }

@@ -1,7 +1,7 @@
 import { findCurrentTest } from '@/domain/tubs/refill';
 import type { ActionPlan, Tub, WaterTest } from '@/domain/types';
 
-interface TubHistory {
+interface SupersedeInput {
   tub: Tub;
   /** Sorted newest first. */
   tests: readonly WaterTest[];
@@ -18,7 +18,7 @@ export function findPlanForTest(
 }
 
 /** Returns every open plan except the newest plan of the newest test in the current water. */
-export function findSupersededPlans({ tub, tests, plans }: TubHistory): ActionPlan[] {
+export function findSupersededPlans({ tub, tests, plans }: SupersedeInput): ActionPlan[] {
   const currentPlan = findPlanForTest(plans, findCurrentTest(tests, tub)?.id);
   return plans.filter((plan) => plan.status === 'open' && plan !== currentPlan);
 }

@@ -22,7 +22,7 @@ export function getMaxAlkalinityDrop(alkalinityPpm: number): number {
 }
 
 /** Returns the fraction of the water to replace, rounded up to a tenth and at most a half. */
-export function calculateReplacedFraction(hardnessPpm: number, targetPpm: number): number {
+function calculateReplacedFraction(hardnessPpm: number, targetPpm: number): number {
   const excessTenths = convertToTenths(hardnessPpm - targetPpm);
   const dilutionTenths = Math.max(convertToTenths(hardnessPpm - TAP_WATER_HARDNESS_PPM), 1);
   return Math.min(Math.ceil((10 * excessTenths) / dilutionTenths), MAX_REPLACED_TENTHS) / 10;
@@ -74,12 +74,12 @@ export function buildHighCalciumStep({ value, range }: AssessedReading): StepDra
 
 export function buildReplaceWaterStep(value: number, targetValue: number): StepDraft {
   const fraction = calculateReplacedFraction(value, targetValue);
-  const share = fraction === 0.5 ? 'half' : `${Math.round(fraction * 100)}% of`;
+  const fractionText = fraction === 0.5 ? 'half' : `${Math.round(fraction * 100)}% of`;
   return {
     ...createActionStep(
       'calciumHardness',
-      `Replace ${share} the water`,
-      `No product lowers calcium. Unplug the tub or turn off its breaker, drain ${share} the water and refill before you turn the power back on. This assumes tap water at ${TAP_WATER_HARDNESS_PPM} ppm. If your tap water is hard, use Scale & Stain Control every week instead.`,
+      `Replace ${fractionText} the water`,
+      `No product lowers calcium. Unplug the tub or turn off its breaker, drain ${fractionText} the water and refill before you turn the power back on. This assumes tap water at ${TAP_WATER_HARDNESS_PPM} ppm. If your tap water is hard, use Scale & Stain Control every week instead.`,
     ),
     fromValue: value,
     toValue: Math.round(value - fraction * (value - TAP_WATER_HARDNESS_PPM)),

@@ -10,11 +10,11 @@ import { calculateSanitizerDose } from '@/domain/doses/sanitizerDose';
 import { splitDose } from '@/domain/doses/splitDose';
 import { assessReading, type AssessedReading } from '@/domain/readings/assessReading';
 import { getSanitizerParameter } from '@/domain/readings/parameters';
+import { getIdealMiddle } from '../readings/assessReading';
+import { SHOCK_TARGET_PPM } from '../readings/limits';
 import { buildHighSanitizerStep } from './highReadings';
-import { createActionStep, createDoseSteps, createNoteStep, getIdealMiddle } from './stepDrafts';
+import { createActionStep, createDoseSteps, createNoteStep } from './stepDrafts';
 import type { PlanContext, StepDraft } from './types';
-
-export const SHOCK_TARGET_PPM = 10;
 
 function buildLevelSteps(reading: AssessedReading, context: PlanContext): StepDraft[] {
   if (reading.level === 'ideal') return [];

@@ -3,14 +3,11 @@ import { calculateEffect, getMaxChangePerDose } from '@/domain/doses/doseAmount'
 import { countDoses, splitDose, type SplitDose } from '@/domain/doses/splitDose';
 import type { AssessedReading } from '@/domain/readings/assessReading';
 import { isSanitizerParameter, roundToTenth } from '@/domain/readings/parameters';
-import type { Parameter, ParameterRange } from '@/domain/types';
+import type { Parameter } from '@/domain/types';
+import { getIdealMiddle } from '../readings/assessReading';
 import type { PlanContext, StepDraft } from './types';
 
 export const MIN_WAIT_MINUTES = 30;
-
-export function getIdealMiddle(range: ParameterRange): number {
-  return (range.idealLow + range.idealHigh) / 2;
-}
 
 /** Returns one step for each part of `dose`, each starting where the previous one ends. */
 export function createDoseSteps(
@@ -54,7 +51,7 @@ export function createCorrectionSteps(
   return createDoseSteps(splitDose(product, context.tub, change, doseCount), reading, context);
 }
 
-/** Creates a step that the owner carries out without a product. */
+/** Creates a step that the user carries out without a product. */
 export function createActionStep(
   parameter: Parameter,
   title: string,

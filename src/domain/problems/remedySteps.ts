@@ -7,9 +7,9 @@ import { findRecentDose } from '@/domain/doses/doseLog';
 import { estimateFreeChlorine, type WaterState } from '@/domain/doses/waterState';
 import { formatCalendarDate } from '@/domain/format/dates';
 import { formatReading } from '@/domain/format/numbers';
-import { SHOCK_TARGET_PPM } from '@/domain/plan/sanitizerSteps';
 import { getRefillTime, listDosesSinceRefill } from '@/domain/tubs/refill';
 import type { DoseRecord, InstructionStep, Product, Units } from '@/domain/types';
+import { SHOCK_TARGET_PPM } from '../readings/limits';
 
 /** A smaller increase than this is within the error of a test strip. */
 const MIN_SHOCK_CHANGE_PPM = 1;

@@ -1,6 +1,6 @@
 import type { Product } from '@/domain/types';
 
-export interface ProductGroup {
+interface ProductGroup {
   title: string;
   products: Product[];
 }

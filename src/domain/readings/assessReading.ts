@@ -21,6 +21,10 @@ export const LEVEL_LABELS: Record<ReadingLevel, string> = {
   high: 'High',
 };
 
+export function getIdealMiddle(range: ParameterRange): number {
+  return (range.idealLow + range.idealHigh) / 2;
+}
+
 /** The bounds of the ideal range and of the amber margin are inclusive. */
 export function assessValue(value: number, range: ParameterRange): AssessedReading {
   const reading = { parameter: range.parameter, value, range };

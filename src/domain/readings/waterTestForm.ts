@@ -3,9 +3,10 @@ import { getRange, type Catalogue } from '@/domain/content/catalogue';
 import { formatReading } from '@/domain/format/numbers';
 import { parseNumberInput } from '@/domain/format/parseNumberInput';
 import type { ParameterRange, Readings, Sanitizer, WaterTest } from '@/domain/types';
+import { parseOptionalText } from '../textFields';
 import { PARAMETER_LABELS } from './parameters';
 
-export const MAX_NOTES_LENGTH = 2000;
+const MAX_NOTES_LENGTH = 2000;
 
 export type ReadingField = keyof Readings;
 
@@ -129,7 +130,7 @@ export function parseFormValues(
   );
   return {
     ...readings,
-    notes: form.notes.trim() || undefined,
+    notes: parseOptionalText(form.notes),
     testedAt: (form.testedAt ?? now).toISOString(),
   };
 }

@@ -9,7 +9,7 @@ export function getRefillTime(tub: RefilledTub): Date {
 }
 
 /**
- * Returns `refilledAt` for a `fillDate` that the owner edited. It never moves back, because that
+ * Returns `refilledAt` for a `fillDate` that the user edited. It never moves back, because that
  * would return the tests and doses of drained water to the current water.
  */
 export function getEditedRefilledAt(

@@ -16,7 +16,7 @@ export interface TubFormValues {
   name: string;
   volume: VolumeInput;
   sanitizer: Sanitizer;
-  /** 0 when the owner has not given it. */
+  /** 0 when the user has not given it. */
   seatCount: number;
   filterCount: number;
   fillDate: string;

@@ -2,6 +2,7 @@ import { formatNumber } from '@/domain/format/numbers';
 import { parseNumberInput } from '@/domain/format/parseNumberInput';
 import { convertFromLitres, convertToLitres, VOLUME_UNIT_LABELS } from '@/domain/format/units';
 import type { Units } from '@/domain/types';
+import { roundToTenth } from '../readings/parameters';
 import { MAX_VOLUME_LITRES, MIN_VOLUME_LITRES } from './limits';
 
 /** The state of the volume field. `text` is rounded for display, so it is never converted back. */
@@ -22,7 +23,7 @@ export function createVolumeInput(litres: number, units: Units): VolumeInput {
 
 export function parseVolumeInput(text: string, units: Units): VolumeInput {
   const litres = convertToLitres(parseNumberInput(text) ?? NaN, units);
-  return { text, units, litres: Math.round(litres * 10) / 10 };
+  return { text, units, litres: roundToTenth(litres) };
 }
 
 /** Converts an accepted volume. Other text is kept, since it was probably typed in `units`. */

@@ -47,12 +47,12 @@ export function judgeReadings(context: ReadingContext): ReadingVerdict {
     };
   }
 
-  const offReading = readings.find((reading) => reading.level !== 'ideal');
-  if (offReading) {
-    const degree = offReading.status === 'amber' ? 'a little ' : '';
+  const outOfRangeReading = readings.find((reading) => reading.level !== 'ideal');
+  if (outOfRangeReading) {
+    const degree = outOfRangeReading.status === 'amber' ? 'a little ' : '';
     return {
       answer: 'notYet',
-      reason: `${SHORT_PARAMETER_LABELS[offReading.parameter]} is ${degree}${offReading.level}`,
+      reason: `${SHORT_PARAMETER_LABELS[outOfRangeReading.parameter]} is ${degree}${outOfRangeReading.level}`,
     };
   }
 

@@ -1,10 +1,11 @@
-import { findProduct, type Catalogue } from '@/domain/content/catalogue';
+import { type Catalogue } from '@/domain/content/catalogue';
 import type { Dose } from '@/domain/doses/doseAmount';
 import { formatCount } from '@/domain/format/numbers';
 import { findOutdatedReason } from '@/domain/plan/findOutdatedReason';
 import { findPlanForTest } from '@/domain/plan/findSupersededPlans';
 import { listPlanSteps, listRemainingSteps } from '@/domain/plan/planProgress';
 import type { ActionPlan, DoseRecord, PlanStep, Product, Tub, WaterTest } from '@/domain/types';
+import { findStepDose } from '../plan/describeStep';
 import { getWeekStart } from './weeks';
 
 /** A plan's shock replaces its sanitizer step. */
@@ -16,7 +17,7 @@ const OUTCOME_SUMMARIES: Record<ActionPlan['outcome'], string> = {
   needsBalancing: 'Your plan is done',
 };
 
-export interface BalanceInput {
+interface BalanceInput {
   tub: Tub;
   content: Catalogue;
   /** The newest test since the last refill. */
@@ -36,9 +37,8 @@ export interface BalanceStatus {
 }
 
 function findSanitizerDose(step: PlanStep, content: Catalogue): Dose | undefined {
-  const product = findProduct(content, step.productId);
-  if (!product || !step.amount || !SANITIZER_KINDS.includes(product.kind)) return undefined;
-  return { product, amount: step.amount };
+  const dose = findStepDose(step, content);
+  return dose && SANITIZER_KINDS.includes(dose.product.kind) ? dose : undefined;
 }
 
 /** Describes the stored plan of this week's test. Returns undefined when a test is needed. */

@@ -1,5 +1,5 @@
 import { addHours } from 'date-fns/addHours';
-import { describeDose } from '@/domain/doses/doseGuards';
+import { describeLoggedDose } from '@/domain/doses/doseGuards';
 import {
   findRecentDose,
   findRecentShock,
@@ -20,7 +20,7 @@ const HIGH_READING_HOURS = 7 * 24;
 
 function describeRepeat(dose: DoseRecord, holdHours: number, input: WeeklyPlanInput): string {
   const holdEnd = formatTimeInSentence(addHours(new Date(dose.addedAt), holdHours), input.now);
-  return `${describeDose(dose, input)} Wait ${holdHours} hours, until ${holdEnd}.`;
+  return `${describeLoggedDose(dose, input)} Wait ${holdHours} hours, until ${holdEnd}.`;
 }
 
 function describeHighSanitizer(input: WeeklyPlanInput): string | undefined {

@@ -7,7 +7,7 @@ import type { DeviceState } from '@/stores/deviceStore';
 import { selectTubRecords } from '@/stores/selectors';
 import { completeTasks } from './weeklyActions';
 
-export interface GuideKey {
+interface GuideKey {
   tubId: string;
   guideId: string;
 }

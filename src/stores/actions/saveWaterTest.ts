@@ -8,7 +8,7 @@ import type { Draft, TubRecords } from '@/services/sync/types';
 import type { Account } from '@/stores/account';
 import { selectTub, selectTubRecords } from '@/stores/selectors';
 
-/** An older test keeps its plan when edited, as the record of what the owner was told to do. */
+/** An older test keeps its plan when edited, as the record of what the user was told to do. */
 function needsNewPlan(test: Draft<WaterTest>, { tests, plans }: TubRecords): boolean {
   const storedTest = tests.find(({ id }) => id === test.id);
   const storedPlan = findPlanForTest(plans, test.id);

@@ -6,7 +6,7 @@ import type { Account } from '@/stores/account';
 import { selectTub } from '@/stores/selectors';
 import { updateSettings } from './settingsActions';
 
-export type TubFields = Omit<Tub, 'id' | 'createdAt' | 'updatedAt'>;
+type TubFields = Omit<Tub, 'id' | 'createdAt' | 'updatedAt'>;
 
 export function setActiveTub(account: Account, tubId: string): Promise<void> {
   return account.deviceStore.saveState(() => ({ activeTubId: tubId }));
@@ -26,7 +26,7 @@ export async function createTub(account: Account, fields: TubFields): Promise<vo
   await activateSavedTub(account, id);
 }
 
-/** The unit in which the owner gave the first volume becomes the unit of the account. */
+/** The unit in which the user gave the first volume becomes the unit of the account. */
 export async function createFirstTub(
   account: Account,
   fields: TubFields,

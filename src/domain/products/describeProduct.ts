@@ -1,13 +1,8 @@
-import {
-  calculateEffect,
-  getDosedLitres,
-  type Dose,
-  type DosedTub,
-} from '@/domain/doses/doseAmount';
-import { formatNumber } from '@/domain/format/numbers';
-import { formatVolume } from '@/domain/format/units';
-import { PARAMETER_LABELS } from '@/domain/readings/parameters';
-import type { Product, Sanitizer, Units } from '@/domain/types';
+import { calculateEffect, getDosedLitres, type Dose, type DosedTub } from '../doses/doseAmount';
+import { formatNumber } from '../format/numbers';
+import { formatVolume } from '../format/units';
+import { PARAMETER_LABELS } from '../readings/parameters';
+import type { Product, Sanitizer, Units } from '../types';
 
 /** Formats "For 1,500 L", or "For 20 L of soak water". */
 export function describeDosedWater(product: Product, tub: DosedTub, units: Units): string {

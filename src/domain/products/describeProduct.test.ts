@@ -1,7 +1,7 @@
-import { getProduct } from '@/domain/content/catalogue';
 import { buildTub } from '../../../dev/testing/fixtures';
 import { seedContent } from '../../../dev/testing/seedContent';
-import { describeDosedWater, describeEffect } from './describeDose';
+import { getProduct } from '../content/catalogue';
+import { describeDosedWater, describeEffect } from './describeProduct';
 
 const tub = buildTub({ filterCount: 2 });
 
