@@ -5,6 +5,7 @@ import { DoseSheet } from '@/components/history/DoseSheet';
 import { TimelineList } from '@/components/history/TimelineList';
 import { TimelineRow } from '@/components/history/TimelineRow';
 import { TrendSection } from '@/components/history/TrendSection';
+import { useTrend } from '@/components/history/useTrend';
 import { Illustration } from '@/components/illustrations';
 import { IconButton, Page, Screen, StateView, TabHeader } from '@/components/ui';
 import { buildTimeline } from '@/domain/history/timeline';
@@ -14,7 +15,6 @@ import { useActiveTub, useTubRecords } from '@/hooks/useActiveTub';
 import { useExportHistory, useLoadOlderRecords } from '@/hooks/useHistoryTasks';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useNow } from '@/hooks/useRuntime';
-import { useTrend } from '@/hooks/useTrend';
 import type { TabParamList } from '@/navigation/routes';
 
 interface TubHistoryProps {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { describeRejection } from '@/components/sync/describeRejection';
 import { RejectionCard } from '@/components/sync/RejectionCard';
 import { SyncSummaryCard } from '@/components/sync/SyncSummaryCard';
+import { useRejectionActions } from '@/components/sync/useRejectionActions';
 import { useSyncSummary } from '@/components/sync/useSyncSummary';
 import {
   Button,
@@ -16,7 +17,6 @@ import {
 import { formatDayAndTime } from '@/domain/format/dates';
 import { formatCount } from '@/domain/format/numbers';
 import { useAccount, useOptionalContent, useSnapshot, useSyncStatus } from '@/hooks/useAccount';
-import { useRejectionActions } from '@/hooks/useRejectionActions';
 import { useNow } from '@/hooks/useRuntime';
 
 export function SyncStatusScreen(): ReactElement {

@@ -3,6 +3,7 @@ import { SyncNotice } from '@/components/sync/SyncNotice';
 import { ProgressRing, Screen, TabHeader } from '@/components/ui';
 import { CurrentWeek } from '@/components/weekly/CurrentWeek';
 import { EarlierWeek } from '@/components/weekly/EarlierWeek';
+import { useWeekSelection } from '@/components/weekly/useWeekSelection';
 import { WeekSwitcher } from '@/components/weekly/WeekSwitcher';
 import { formatWeekRange } from '@/domain/weekly/weeks';
 import { useUnits } from '@/hooks/useAccount';
@@ -10,7 +11,6 @@ import { useActiveTub } from '@/hooks/useActiveTub';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useNow } from '@/hooks/useRuntime';
 import { useWeeklyPlan } from '@/hooks/useWeeklyPlan';
-import { useWeekSelection } from '@/hooks/useWeekSelection';
 
 export function WeeklyPlanScreen(): ReactElement {
   const tub = useActiveTub();

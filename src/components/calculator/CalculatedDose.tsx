@@ -9,8 +9,8 @@ import { formatDuration, formatTimeInSentence } from '@/domain/format/dates';
 import { describeDosedWater } from '@/domain/products/describeProduct';
 import { useTailoringContext } from '@/hooks/useActiveTub';
 import { useNow } from '@/hooks/useRuntime';
-import { useSplitDose } from '@/hooks/useSplitDose';
 import { LoggedDoseCard } from './LoggedDoseCard';
+import { useSplitDose } from './useSplitDose';
 
 function describeInstruction({ product, doseCount }: SplitDose): string {
   if (doseCount === 1) return product.usage;

@@ -24,9 +24,9 @@ import {
 } from '@/domain/tubs/dueDates';
 import { useActiveTub } from '@/hooks/useActiveTub';
 import { useNow } from '@/hooks/useRuntime';
-import { useWeeklyProgress } from '@/hooks/useWeeklyProgress';
 import type { Tone } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
+import { useWeeklyProgress } from './useWeeklyProgress';
 
 const URGENCY_TONES: Record<DueDate['urgency'], Tone> = {
   later: 'accent',

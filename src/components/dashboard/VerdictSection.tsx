@@ -6,10 +6,10 @@ import { getNextAction } from '@/domain/verdict/getNextAction';
 import { getVerdict } from '@/domain/verdict/getVerdict';
 import { useContent } from '@/hooks/useAccount';
 import { useActiveTub, useCurrentTest, useTubRecords } from '@/hooks/useActiveTub';
-import { useDrainTime } from '@/hooks/useDrainTime';
 import { usePlanDetails } from '@/hooks/usePlanDetails';
 import { useNow } from '@/hooks/useRuntime';
 import { FirstTestCard } from './FirstTestCard';
+import { useDrainTime } from './useDrainTime';
 import { VerdictCard } from './VerdictCard';
 import { VerdictSheet } from './VerdictSheet';
 

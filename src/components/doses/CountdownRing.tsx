@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText, Ring } from '@/components/ui';
 import { formatDuration } from '@/domain/format/dates';
 import type { Wait } from '@/domain/plan/planProgress';
-import { useSecondsLeft } from '@/hooks/useSecondsLeft';
+import { useSecondsLeft } from './useSecondsLeft';
 
 const SIZES = {
   small: { size: 76, thickness: 6, variant: 'display17' },

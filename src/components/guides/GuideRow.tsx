@@ -9,11 +9,11 @@ import { formatDueDate, getResetDueDate, type DueDate } from '@/domain/tubs/dueD
 import type { Guide } from '@/domain/types';
 import { useContent } from '@/hooks/useAccount';
 import { useTailoringContext } from '@/hooks/useActiveTub';
-import { useGuideRun } from '@/hooks/useGuideRun';
 import { useNow } from '@/hooks/useRuntime';
 import type { Tone } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
+import { useGuideRun } from './useGuideRun';
 
 const URGENCY_TONES: Record<DueDate['urgency'], Tone> = {
   later: 'neutral',

@@ -7,12 +7,12 @@ import type { TailoringContext } from '@/domain/content/tailoring';
 import { formatTimeInSentence } from '@/domain/format/dates';
 import type { GuideRun, RunStep } from '@/domain/guides/guideRun';
 import type { Guide } from '@/domain/types';
-import { useGuideSteps } from '@/hooks/useGuideSteps';
 import { useNow } from '@/hooks/useRuntime';
 import { PAGE_MARGIN, SPACING } from '@/theme/metrics';
 import { GuideFooter } from './GuideFooter';
 import { GuideHeader } from './GuideHeader';
 import { SupplyList } from './SupplyList';
+import { useGuideSteps } from './useGuideSteps';
 import { useScrollToStep } from './useScrollToStep';
 
 /** Below this height, scaled by the text size, a pinned illustration would crowd out the step. */

@@ -4,10 +4,10 @@ import { Card, ChoiceGroup, Column, StateView } from '@/components/ui';
 import { TREND_PERIODS, type TrendPeriod } from '@/domain/history/trendPeriods';
 import { describeTrend } from '@/domain/history/trendSummary';
 import { PARAMETER_LABELS, SHORT_PARAMETER_LABELS } from '@/domain/readings/parameters';
-import type { Trend } from '@/hooks/useTrend';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import { TrendChart } from './TrendChart';
+import type { Trend } from './useTrend';
 
 /** The height of a TrendChart at the default text size. */
 const CONTENT_MIN_HEIGHT = 268;

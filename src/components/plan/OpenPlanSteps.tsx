@@ -8,11 +8,11 @@ import { estimateRetestTime, isHeldByWait } from '@/domain/plan/runningWait';
 import type { PlanStep } from '@/domain/types';
 import { useContent, useUnits } from '@/hooks/useAccount';
 import type { PlanDetails } from '@/hooks/usePlanDetails';
-import { usePlanStepToggle } from '@/hooks/usePlanStepToggle';
 import { useNow } from '@/hooks/useRuntime';
 import { CurrentStepCard } from './CurrentStepCard';
 import { PlanStepCard } from './PlanStepCard';
 import { RetestPromptCard } from './RetestPromptCard';
+import { usePlanStepToggle } from './usePlanStepToggle';
 import { WaitCard } from './WaitCard';
 
 interface OpenPlanStepsProps {

@@ -22,7 +22,7 @@ import { formatVolume } from '@/domain/format/units';
 import { findPlanForTest } from '@/domain/plan/findSupersededPlans';
 import type { OutcomeNode, ProblemGuide } from '@/domain/types';
 import { useCurrentTest, useTailoringContext, useTubRecords } from '@/hooks/useActiveTub';
-import { useRemedy } from '@/hooks/useRemedy';
+import { useRemedy } from './useRemedy';
 
 interface ProblemOutcomeProps {
   problem: ProblemGuide;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { OfferCard } from '@/components/doses/OfferCard';
 import { DoseWarnings } from '@/components/doses/DoseWarnings';
 import { InstructionStepCard } from '@/components/doses/InstructionStepCard';
+import { OfferCard } from '@/components/doses/OfferCard';
 import { formatVolume } from '@/domain/format/units';
 import type { InstructionStep } from '@/domain/types';
 import { useTailoringContext } from '@/hooks/useActiveTub';
-import { useRemedy } from '@/hooks/useRemedy';
+import { useRemedy } from './useRemedy';
 
 /** The step that a problem offers before its first question. It collapses to a row once done. */
 export function QuickFixCard({

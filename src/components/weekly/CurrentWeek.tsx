@@ -4,9 +4,9 @@ import { Button, Notice, SectionCaption } from '@/components/ui';
 import type { WeeklyPlan, WeeklyTask } from '@/domain/weekly/types';
 import { useActiveTub, useCurrentTest } from '@/hooks/useActiveTub';
 import { useNow } from '@/hooks/useRuntime';
-import { useWeeklyTicks } from '@/hooks/useWeeklyTicks';
 import { CareSystemSection } from './CareSystemSection';
 import { ChecklistCard } from './ChecklistCard';
+import { useWeeklyTicks } from './useWeeklyTicks';
 
 interface CurrentWeekProps {
   plan: WeeklyPlan;

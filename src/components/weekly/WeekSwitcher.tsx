@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText, IconButton, LiveRegion, Row } from '@/components/ui';
 import { formatWeekAge } from '@/domain/weekly/weeks';
-import type { WeekSelection } from '@/hooks/useWeekSelection';
+import type { WeekSelection } from './useWeekSelection';
 
 interface WeekSwitcherProps {
   selection: WeekSelection;

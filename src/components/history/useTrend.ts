@@ -12,10 +12,10 @@ import {
   type TrendPoint,
 } from '@/domain/history/trendSeries';
 import type { Parameter, ParameterRange } from '@/domain/types';
-import { useContent } from './useAccount';
-import { useActiveTub, useTubRecords } from './useActiveTub';
-import { useLoadRecordsSince } from './useHistoryTasks';
-import { useNow } from './useRuntime';
+import { useContent } from '@/hooks/useAccount';
+import { useActiveTub, useTubRecords } from '@/hooks/useActiveTub';
+import { useLoadRecordsSince } from '@/hooks/useHistoryTasks';
+import { useNow } from '@/hooks/useRuntime';
 
 const DEFAULT_PARAMETER: Parameter = 'ph';
 

@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { parseCalendarDate } from '@/domain/format/dates';
 import { getWeekStart, shiftWeek } from '@/domain/weekly/weeks';
-import { useActiveTub, useTubRecords } from './useActiveTub';
-import { useLoadRecordsSince } from './useHistoryTasks';
-import { useNow } from './useRuntime';
+import { useActiveTub, useTubRecords } from '@/hooks/useActiveTub';
+import { useLoadRecordsSince } from '@/hooks/useHistoryTasks';
+import { useNow } from '@/hooks/useRuntime';
 
 export interface WeekSelection {
   weekStart: string;

@@ -3,11 +3,11 @@ import { listLoggedParts } from '@/domain/calculator/listLoggedParts';
 import type { DoseWarning } from '@/domain/doses/doseGuards';
 import type { SplitDose } from '@/domain/doses/splitDose';
 import type { DoseRecord } from '@/domain/types';
+import { useAccount } from '@/hooks/useAccount';
+import { useConfirmDose } from '@/hooks/useConfirmDose';
+import { useWaterState } from '@/hooks/useWaterState';
 import { awaitSave } from '@/services/feedback/toast';
 import { withdrawDose } from '@/stores/actions/doseActions';
-import { useAccount } from './useAccount';
-import { useConfirmDose } from './useConfirmDose';
-import { useWaterState } from './useWaterState';
 
 interface SplitDoseProgress {
   /** Newest first. */

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useRuntime } from './useRuntime';
+import { useRuntime } from '@/hooks/useRuntime';
 
 const TICK_MS = 1000;
 

@@ -1,6 +1,11 @@
 import { formatDay, parseCalendarDate } from '@/domain/format/dates';
 import { getWeeklyDoseId, type CompletionKey } from '@/domain/weekly/completions';
 import type { WeeklyCareStep, WeeklyTask } from '@/domain/weekly/types';
+import { useAccount, useContent } from '@/hooks/useAccount';
+import { useActiveTub } from '@/hooks/useActiveTub';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirmDose } from '@/hooks/useConfirmDose';
+import { useFinishGuide } from '@/hooks/useFinishGuide';
 import { awaitSave } from '@/services/feedback/toast';
 import { withdrawDose } from '@/stores/actions/doseActions';
 import {
@@ -9,11 +14,6 @@ import {
   findDatesBeforeTask,
   reopenTask,
 } from '@/stores/actions/weeklyActions';
-import { useAccount, useContent } from './useAccount';
-import { useActiveTub } from './useActiveTub';
-import { useConfirm } from './useConfirm';
-import { useConfirmDose } from './useConfirmDose';
-import { useFinishGuide } from './useFinishGuide';
 
 /** Each function resolves to true once the change is stored. */
 interface WeeklyTicks {

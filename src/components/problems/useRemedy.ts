@@ -3,11 +3,11 @@ import type { DoseWarning } from '@/domain/doses/doseGuards';
 import { formatTimeInSentence } from '@/domain/format/dates';
 import { buildRemedySteps, getRemedyDoseId, type RemedyStep } from '@/domain/problems/remedySteps';
 import type { InstructionStep } from '@/domain/types';
+import { useAccount, useUnits } from '@/hooks/useAccount';
+import { useConfirmDose } from '@/hooks/useConfirmDose';
+import { useWaterState } from '@/hooks/useWaterState';
 import { awaitSave } from '@/services/feedback/toast';
 import { withdrawDose } from '@/stores/actions/doseActions';
-import { useAccount, useUnits } from './useAccount';
-import { useConfirmDose } from './useConfirmDose';
-import { useWaterState } from './useWaterState';
 
 interface RemedyItem {
   step: RemedyStep;

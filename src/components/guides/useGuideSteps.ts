@@ -2,14 +2,14 @@ import type { DoseWarning } from '@/domain/doses/doseGuards';
 import { getGuideDoseId, type GuideRun, type RunStep } from '@/domain/guides/guideRun';
 import { findNewWaterTime } from '@/domain/guides/refillTime';
 import type { Guide } from '@/domain/types';
+import { useAccount, useContent } from '@/hooks/useAccount';
+import { useActiveTub, useTubRecords } from '@/hooks/useActiveTub';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirmDose } from '@/hooks/useConfirmDose';
+import { useNow } from '@/hooks/useRuntime';
 import { awaitSave } from '@/services/feedback/toast';
 import { withdrawDose } from '@/stores/actions/doseActions';
 import { clearGuideProgress, setStepDone, skipStep } from '@/stores/actions/guideActions';
-import { useAccount, useContent } from './useAccount';
-import { useActiveTub, useTubRecords } from './useActiveTub';
-import { useConfirm } from './useConfirm';
-import { useConfirmDose } from './useConfirmDose';
-import { useNow } from './useRuntime';
 
 interface GuideSteps {
   listStepWarnings: (step: RunStep) => DoseWarning[];

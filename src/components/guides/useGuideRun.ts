@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 import { buildGuideRun, type GuideRun } from '@/domain/guides/guideRun';
 import type { Guide } from '@/domain/types';
+import { useAccount } from '@/hooks/useAccount';
+import { useTailoringContext, useTubRecords } from '@/hooks/useActiveTub';
 import { selectGuideProgress } from '@/stores/actions/guideActions';
-import { useAccount } from './useAccount';
-import { useTailoringContext, useTubRecords } from './useActiveTub';
 
 /** Returns the active tub's run of the guide, or undefined when it has not been started. */
 export function useGuideRun(guide: Guide): GuideRun | undefined {

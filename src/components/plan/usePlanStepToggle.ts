@@ -3,12 +3,12 @@ import { findStepDose } from '@/domain/plan/describeStep';
 import { isForOtherSanitizer } from '@/domain/plan/findOutdatedReason';
 import { getPlanDoseId, isUrgentStep, listSplitSteps } from '@/domain/plan/planProgress';
 import type { PlanStep } from '@/domain/types';
+import { useAccount, useContent } from '@/hooks/useAccount';
+import { useActiveTub } from '@/hooks/useActiveTub';
+import { useConfirmDose } from '@/hooks/useConfirmDose';
+import type { PlanDetails } from '@/hooks/usePlanDetails';
 import { awaitSave } from '@/services/feedback/toast';
 import { createTickEdit, tickStep, untickStep } from '@/stores/actions/planActions';
-import { useAccount, useContent } from './useAccount';
-import { useActiveTub } from './useActiveTub';
-import { useConfirmDose } from './useConfirmDose';
-import type { PlanDetails } from './usePlanDetails';
 
 interface PlanStepToggle {
   listStepWarnings: (step: PlanStep) => DoseWarning[];

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useAccount, useSnapshot } from '@/hooks/useAccount';
+import { useConfirm } from '@/hooks/useConfirm';
 import { awaitSave } from '@/services/feedback/toast';
 import { getRecordId } from '@/services/sync/edits';
 import type { Mutation } from '@/services/sync/types';
 import { setActiveTub } from '@/stores/actions/tubActions';
 import { selectTub } from '@/stores/selectors';
-import { useAccount, useSnapshot } from './useAccount';
-import { useConfirm } from './useConfirm';
 
 interface RejectionActions {
   /** Returns the action that opens the screen for editing the record, when it has one. */

@@ -2,10 +2,10 @@ import { useStore } from 'zustand';
 import { GUIDE_IDS } from '@/domain/content/guideIds';
 import { buildGuideRun } from '@/domain/guides/guideRun';
 import { findNewWaterTime } from '@/domain/guides/refillTime';
+import { useAccount, useContent } from '@/hooks/useAccount';
+import { useTailoringContext, useTubRecords } from '@/hooks/useActiveTub';
+import { useNow } from '@/hooks/useRuntime';
 import { selectGuideProgress } from '@/stores/actions/guideActions';
-import { useAccount, useContent } from './useAccount';
-import { useTailoringContext, useTubRecords } from './useActiveTub';
-import { useNow } from './useRuntime';
 
 /** Returns when an unfinished run of the drain guide drained the active tub, if one did. */
 export function useDrainTime(): Date | undefined {
