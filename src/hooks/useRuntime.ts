@@ -1,3 +1,4 @@
+import { startOfDay } from 'date-fns/startOfDay';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import type { PlatformServices } from '@/services/platform/types';
@@ -23,4 +24,10 @@ export function useSession<Selected>(select: (state: SessionState) => Selected):
 /** Updates each minute, on foreground and after each save. */
 export function useNow(): Date {
   return useStore(useRuntime().clockStore, (state) => state.now);
+}
+
+/** Returns local midnight. Use it for day labels, which need no re-render after each save. */
+export function useToday(): Date {
+  const midnightMs = useStore(useRuntime().clockStore, (state) => startOfDay(state.now).getTime());
+  return new Date(midnightMs);
 }

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useActiveTub } from '@/hooks/useActiveTub';
 import { CareScreen } from '@/screens/CareScreen';
 import { DashboardScreen } from '@/screens/DashboardScreen';
 import { HistoryScreen } from '@/screens/HistoryScreen';
@@ -23,14 +24,16 @@ const FADE_OPTIONS: BottomTabNavigationOptions = {
 
 export function TabNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const tubId = useActiveTub().id;
   useNotificationTaps();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, ...(!isMotionReduced && FADE_OPTIONS) }}
     >
-      <Tab.Group screenLayout={renderWithContent}>
-        <Tab.Screen name="Home" component={DashboardScreen} />
+      <Tab.Screen name="Home" component={DashboardScreen} layout={renderWithContent} />
+      {/* A tub switch resets these, so they do not render again until they are opened. */}
+      <Tab.Group navigationKey={tubId} screenLayout={renderWithContent}>
         <Tab.Screen name="History" component={HistoryScreen} />
         <Tab.Screen name="Weekly" component={WeeklyPlanScreen} />
         <Tab.Screen name="Care" component={CareScreen} />

@@ -9,28 +9,26 @@ import { useTrend } from '@/components/history/useTrend';
 import { Illustration } from '@/components/illustrations';
 import { IconButton, Page, Screen, StateView, TabHeader } from '@/components/ui';
 import { buildTimeline } from '@/domain/history/timeline';
-import type { DoseRecord } from '@/domain/types';
+import type { DoseRecord, WaterTest } from '@/domain/types';
 import { useContent, useUnits } from '@/hooks/useAccount';
 import { useActiveTub, useTubRecords } from '@/hooks/useActiveTub';
 import { useExportHistory, useLoadOlderRecords } from '@/hooks/useHistoryTasks';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useNow } from '@/hooks/useRuntime';
+import { useNow, useToday } from '@/hooks/useRuntime';
 import type { TabParamList } from '@/navigation/routes';
 
-interface TubHistoryProps {
-  params: TabParamList['History'];
-}
-
-function TubTrend({ params }: TubHistoryProps): ReactElement {
+function TubTrend({ params }: { params: TabParamList['History'] }): ReactElement {
   return <TrendSection trend={useTrend(params)} now={useNow()} />;
 }
 
-function TubHistory({ params }: TubHistoryProps): ReactElement {
+export function HistoryScreen({
+  route: { params },
+}: BottomTabScreenProps<TabParamList, 'History'>): ReactElement {
   const navigation = useNavigation();
   const tub = useActiveTub();
   const content = useContent();
   const units = useUnits();
-  const now = useNow();
+  const today = useToday();
   const tests = useTubRecords('tests');
   const doses = useTubRecords('doses');
   const plans = useTubRecords('plans');
@@ -41,6 +39,9 @@ function TubHistory({ params }: TubHistoryProps): ReactElement {
   // The dose outlives `isVisible`, so that its text stays while the sheet fades out.
   const [doseSheet, setDoseSheet] = useState<{ dose: DoseRecord; isVisible: boolean }>();
   const timeline = buildTimeline(tests, doses);
+  const openTest = (test: WaterTest): void =>
+    navigation.navigate('TestDetail', { testId: test.id });
+  const openDose = (dose: DoseRecord): void => setDoseSheet({ dose, isVisible: true });
 
   if (timeline.length === 0) {
     return (
@@ -82,9 +83,9 @@ function TubHistory({ params }: TubHistoryProps): ReactElement {
             sanitizer={tub.sanitizer}
             catalogue={content}
             units={units}
-            now={now}
-            onPressTest={(test) => navigation.navigate('TestDetail', { testId: test.id })}
-            onPressDose={(dose) => setDoseSheet({ dose, isVisible: true })}
+            today={today}
+            onPressTest={openTest}
+            onPressDose={openDose}
           />
         )}
         pullToRefresh={pullToRefresh}
@@ -99,11 +100,4 @@ function TubHistory({ params }: TubHistoryProps): ReactElement {
       )}
     </Page>
   );
-}
-
-export function HistoryScreen({
-  route,
-}: BottomTabScreenProps<TabParamList, 'History'>): ReactElement {
-  // The key resets the scroll position and the chart when the user switches tub.
-  return <TubHistory key={useActiveTub().id} params={route.params} />;
 }

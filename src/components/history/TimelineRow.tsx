@@ -18,7 +18,7 @@ interface TimelineRowProps {
   sanitizer: Sanitizer;
   catalogue: Catalogue;
   units: Units;
-  now: Date;
+  today: Date;
   onPressTest: (test: WaterTest) => void;
   onPressDose: (dose: DoseRecord) => void;
 }
@@ -29,39 +29,41 @@ export function TimelineRow({
   sanitizer,
   catalogue,
   units,
-  now,
+  today,
   onPressTest,
   onPressDose,
 }: TimelineRowProps): ReactElement {
   if (item.type === 'month') {
     return (
       <View testID="history-month" style={styles.month}>
-        <SectionCaption>{formatMonth(item.time, now)}</SectionCaption>
+        <SectionCaption>{formatMonth(item.time, today)}</SectionCaption>
       </View>
     );
   }
 
-  const timeLabel = formatDayAndTime(item.time, now);
+  const timeLabel = formatDayAndTime(item.time, today);
   if (item.type === 'dose') {
+    const { dose } = item;
     return (
       <DoseRow
-        dose={item.dose}
-        productName={getDoseProductName(item.dose, catalogue)}
+        dose={dose}
+        productName={getDoseProductName(dose, catalogue)}
         timeLabel={timeLabel}
         units={units}
-        onPress={() => onPressDose(item.dose)}
+        onPress={() => onPressDose(dose)}
       />
     );
   }
 
-  const plan = findPlanForTest(plans, item.test.id);
+  const { test } = item;
+  const plan = findPlanForTest(plans, test.id);
   return (
     <TestCard
-      test={item.test}
+      test={test}
       timeLabel={timeLabel}
-      cells={listSummaryCells(item.test, sanitizer, catalogue)}
+      cells={listSummaryCells(test, sanitizer, catalogue)}
       planStatus={plan && getPlanDisplayStatus(plan)}
-      onPress={() => onPressTest(item.test)}
+      onPress={() => onPressTest(test)}
     />
   );
 }

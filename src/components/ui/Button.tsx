@@ -40,7 +40,7 @@ export function Button({
   label,
   onPress,
   variant = 'primary',
-  isCompact = variant === 'link',
+  isCompact,
   icon,
   trailingIcon,
   isLoading = false,
@@ -49,6 +49,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
+  const isSmall = isCompact ?? variant === 'link';
   const screenTheme = useTheme();
   const labelTheme = variant === 'onAccent' && !isDisabled ? DARK_THEME : screenTheme;
   const color = isDisabled ? 'secondary' : LABEL_COLORS[variant];
@@ -61,7 +62,7 @@ export function Button({
       aria-busy={isLoading}
       style={[
         styles.button,
-        isCompact && styles.compact,
+        isSmall && styles.compact,
         styles[variant],
         isDisabled && variant !== 'link' && styles.disabled,
         style,
@@ -70,9 +71,9 @@ export function Button({
       {variant === 'primary' && !isDisabled && <Gloss />}
       <ThemeContext value={labelTheme}>
         <View style={[styles.content, isLoading && styles.hidden]}>
-          {icon && <Icon name={icon} color={color} size={isCompact ? 18 : 20} />}
+          {icon && <Icon name={icon} color={color} size={isSmall ? 18 : 20} />}
           <AppText
-            variant={isCompact ? 'bodyStrong' : 'heading'}
+            variant={isSmall ? 'bodyStrong' : 'heading'}
             color={color}
             align="center"
             maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
