@@ -13,6 +13,9 @@ import { useTheme } from '@/theme/useTheme';
 /** Measured in screen heights. */
 const LOAD_OLDER_DISTANCE = 2;
 
+/** Rows this far outside the viewport are mounted. More would delay the first frame. */
+const DRAW_DISTANCE = 200;
+
 interface TimelineListProps {
   items: readonly TimelineItem[];
   header: ReactElement;
@@ -68,6 +71,7 @@ export function TimelineList({
           />
         )
       }
+      drawDistance={DRAW_DISTANCE}
       onEndReached={loadOlderOncePerEnd}
       onEndReachedThreshold={LOAD_OLDER_DISTANCE}
       // When enabled, it scrolls the header away as a new entry is inserted at the top.

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Svg from 'react-native-svg';
 import { Column } from '@/components/ui';
 import { downsamplePoints, findNearestPoint, type TrendPoint } from '@/domain/history/trendSeries';
 import type { ParameterRange } from '@/domain/types';
+import { PAGE_MARGIN } from '@/theme/metrics';
 import { ChartAxes } from './ChartAxes';
 import { buildChartLayout, CHART_HEIGHT } from './chartLayout';
 import { ChartLegend } from './ChartLegend';
@@ -16,6 +17,9 @@ const MAX_PLOTTED_POINT_COUNT = 150;
 
 /** More refill marks than this would merge into one bar, so none is drawn. */
 const MAX_REFILL_MARK_COUNT = 30;
+
+/** The page margin, and the border and padding of the card. */
+const ESTIMATED_SIDE_INSET = PAGE_MARGIN + 15;
 
 interface TrendChartProps {
   /** Sorted oldest first, and not empty. */
@@ -35,7 +39,8 @@ export function TrendChart({
   summary,
   now,
 }: TrendChartProps): ReactElement {
-  const [width, setWidth] = useState(0);
+  // Starting from an estimate draws the chart in the first frame, before it is measured.
+  const [width, setWidth] = useState(useWindowDimensions().width - 2 * ESTIMATED_SIDE_INSET);
   const [selectedTestId, setSelectedTestId] = useState<string>();
 
   const plottedPoints = downsamplePoints(points, MAX_PLOTTED_POINT_COUNT);
