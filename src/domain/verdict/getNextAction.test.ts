@@ -15,3 +15,23 @@ test.each([
   const [step] = buildPlanRecords(tub, test, seedContent).steps;
   expect(getNextAction(verdict, [step], NOW).headline).toBe(expectedHeadline);
 });
+
+test.each([
+  [{ freeChlorine: 2.8 }, '1 step to balanced water'],
+  [{ freeChlorine: 0.5 }, 'Treat the water before anyone gets in'],
+])("the open plan for %o leads with '%s'", (readings, expectedHeadline) => {
+  const tub = buildTub();
+  const test = buildTest(readings);
+  const verdict = getVerdict({
+    tub,
+    tests: [test],
+    doseRecords: [],
+    content: seedContent,
+    now: NOW,
+  });
+  const { steps } = buildPlanRecords(tub, test, seedContent);
+  expect(getNextAction(verdict, steps, NOW)).toEqual({
+    headline: expectedHeadline,
+    target: 'plan',
+  });
+});

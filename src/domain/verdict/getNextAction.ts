@@ -32,6 +32,8 @@ export function getNextAction(
   if (cause === 'refill') return { headline: 'Test your fresh water', target: 'newTest' };
   if (answer === 'goodToGo')
     return { headline: 'Enjoy your soak', target: hasRemainingSteps ? 'plan' : 'explanation' };
+  if (hasRemainingSteps && answer === 'stayOut')
+    return { headline: 'Treat the water before anyone gets in', target: 'plan' };
   if (hasRemainingSteps)
     return {
       headline: `${formatCount(remainingSteps.length, 'step')} to balanced water`,
