@@ -26,6 +26,11 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* The frame links to #root. This gives the element that measures the safe area an inset, so
+         that the header clears the frame's rounded corners. */
+      body:has(#root:target) [style*='safe-area-inset-top'] {
+        padding-top: 24px !important;
+      }
     </style>
   </head>
   <body>

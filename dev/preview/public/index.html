@@ -34,5 +34,5 @@
       }
     }
   </style>
-  <iframe src="/app.html" title="Evenwater"></iframe>
+  <iframe src="/app.html#root" title="Evenwater"></iframe>
 </html>
