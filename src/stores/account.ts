@@ -91,6 +91,12 @@ export async function openAccount({
       syncStore.setState({ phase: 'idle', error: undefined, lastSyncedAt });
       // Content has no retry timer of its own.
       if (hasRecovered) void contentStore.getState().refreshContent();
+      // The account still exists. A failed write is repeated after the next sync.
+      if (deviceStore.getState().isDeletionUnconfirmed) {
+        void Promise.allSettled([
+          deviceStore.saveState(() => ({ isDeletionUnconfirmed: undefined })),
+        ]);
+      }
     },
     onFailure(error) {
       syncStore.setState({ phase: 'failed', error });

@@ -9,6 +9,8 @@ import { getUserKeys } from '@/services/storage/storageKeys';
 /** A user's state that is stored on this device and not synced. */
 export interface DeviceState {
   activeTubId?: string;
+  /** True from an account deletion that got no response until the next successful sync. */
+  isDeletionUnconfirmed?: boolean;
   /** Keyed by `${tubId}/${guideId}`. */
   guideProgress: Record<string, GuideProgress | undefined>;
   /** The latest reset of each tub date, keyed by `${tubId}/${field}`. */

@@ -165,6 +165,36 @@ test('signing out works offline', async () => {
   expect(device.session.account).toBeUndefined();
 });
 
+describe('a deletion without a response', () => {
+  async function setUpUnansweredDeletion(drop: 'request' | 'response') {
+    const context = await setUpDevices({ tubs: [tub] });
+    context.api.setFault({ path: '/account', drop });
+    await expect(context.device.session.deleteAccount()).rejects.toMatchObject({
+      code: 'unreachable',
+    });
+    return context;
+  }
+
+  test('is completed on the device by the next 401, also after a restart', async () => {
+    const { device } = await setUpUnansweredDeletion('response');
+
+    await device.restart();
+
+    expect(device.listStoredKeys()).toEqual([]);
+  });
+
+  test('does not let a later 401 remove the queue once a sync has succeeded', async () => {
+    const { device, serverAccount } = await setUpUnansweredDeletion('request');
+    await device.sync();
+    serverAccount.tokens.clear();
+
+    await device.saveTest(waterTest);
+    await advanceClock();
+
+    expect(device.listStoredKeys()).toContainEqual(expect.stringContaining('/queue/'));
+  });
+});
+
 test('a deletion that the server does not confirm removes nothing', async () => {
   const { api, device } = await setUpDevices({ tubs: [tub] });
   const storedKeys = device.listStoredKeys();

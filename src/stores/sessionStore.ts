@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { User } from '@/domain/types';
+import { ApiError } from '@/services/api/ApiError';
 import { createAuthApi, type AuthApi, type Session } from '@/services/api/authApi';
 import { createHttpClient } from '@/services/api/httpClient';
 import type { NotificationScheduler } from '@/services/notifications/createNotificationScheduler';
@@ -44,6 +45,11 @@ export function createSessionStore({
   return createStore<SessionState>((setState, getState) => {
     async function expireSession(account: Account): Promise<void> {
       if (getState().account !== account) return;
+      // After a deletion that got no response, a 401 is its confirmation.
+      if (account.deviceStore.getState().isDeletionUnconfirmed) {
+        await Promise.allSettled([removeAccountFromDevice(account)]);
+        return;
+      }
       setState({ account: undefined, expiredUser: account.user });
       // A token that cannot be cleared is harmless: the server answers it with 401 again.
       await Promise.allSettled([tokenStorage.clearToken(), account.close()]);
@@ -102,7 +108,14 @@ export function createSessionStore({
     }
 
     async function deleteAccount(account: Account): Promise<void> {
-      await account.api.deleteAccount();
+      try {
+        await account.api.deleteAccount();
+      } catch (error) {
+        if (error instanceof ApiError && error.status === undefined) {
+          await account.deviceStore.saveState(() => ({ isDeletionUnconfirmed: true }));
+        }
+        throw error;
+      }
       await removeAccountFromDevice(account);
     }
 
