@@ -2,14 +2,15 @@ import { listDoseWarnings, type DoseWarning } from '@/domain/doses/doseGuards';
 import { findCurrentTest } from '@/domain/tubs/refill';
 import type { Product } from '@/domain/types';
 import { awaitSave } from '@/services/feedback/toast';
-import { recordDose, type BuildRelatedEdits, type DoseEntry } from '@/stores/actions/doseActions';
+import type { BuildEdits } from '@/services/sync/types';
+import { recordDose, type DoseEntry } from '@/stores/actions/doseActions';
 import { useAccount, useContent } from './useAccount';
 import { useActiveTub, useTubRecords } from './useActiveTub';
 import { useConfirm } from './useConfirm';
 import { useNow, useServices } from './useRuntime';
 
 interface ConfirmDoseOptions {
-  buildRelatedEdits?: BuildRelatedEdits;
+  buildRelatedEdits?: BuildEdits;
   /** Ids of the earlier parts of a split dose, which do not count as a repeat. */
   splitDoseIds?: readonly string[];
   /** The screen's own reasons to ask first, shown in the same confirmation as the guards. */

@@ -1,4 +1,4 @@
-import { getProduct, PRODUCT_IDS } from '@/domain/content/catalogue';
+import { getProduct, PRODUCT_IDS, RAISING_PRODUCT_IDS } from '@/domain/content/catalogue';
 import type { WaterState } from '@/domain/doses/waterState';
 import {
   buildReplaceWaterStep,
@@ -13,7 +13,6 @@ import {
   UNREACHABLE_HARDNESS_ADVICE,
 } from './advice';
 import { calculateProductDose } from './calculateProductDose';
-import { RAISING_PRODUCT_IDS } from './subjects';
 import type { AdjustableParameter, CalculatorInput, CalculatorResult } from './types';
 
 const LOWERING_PRODUCT_IDS: Partial<Record<AdjustableParameter, string>> = {

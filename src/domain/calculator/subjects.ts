@@ -1,4 +1,9 @@
-import { findProduct, getProduct, PRODUCT_IDS } from '@/domain/content/catalogue';
+import {
+  findProduct,
+  getProduct,
+  PRODUCT_IDS,
+  RAISING_PRODUCT_IDS,
+} from '@/domain/content/catalogue';
 import type { WaterState } from '@/domain/doses/waterState';
 import { assessReading } from '@/domain/readings/assessReading';
 import { getSanitizerParameter } from '@/domain/readings/parameters';
@@ -11,14 +16,6 @@ export interface CalculatorSelection {
   parameter: AdjustableParameter;
   productId: string;
 }
-
-export const RAISING_PRODUCT_IDS: Record<AdjustableParameter, string> = {
-  totalAlkalinity: PRODUCT_IDS.alkalinityUp,
-  ph: PRODUCT_IDS.phUp,
-  calciumHardness: PRODUCT_IDS.calciumUp,
-  freeChlorine: PRODUCT_IDS.chlorineGranules,
-  bromine: PRODUCT_IDS.bromineGranules,
-};
 
 /** Returns the parameters in the order in which a plan corrects them. */
 export function listAdjustableParameters(sanitizer: Sanitizer): AdjustableParameter[] {

@@ -14,6 +14,14 @@ export const PRODUCT_IDS = {
   scaleStainControl: 'scale-stain-control',
 } as const;
 
+export const RAISING_PRODUCT_IDS: Record<Exclude<Parameter, 'combinedChlorine'>, string> = {
+  totalAlkalinity: PRODUCT_IDS.alkalinityUp,
+  ph: PRODUCT_IDS.phUp,
+  calciumHardness: PRODUCT_IDS.calciumUp,
+  freeChlorine: PRODUCT_IDS.chlorineGranules,
+  bromine: PRODUCT_IDS.bromineGranules,
+};
+
 export type Catalogue = Pick<Content, 'products' | 'parameterRanges'>;
 
 /** Use for an id in a stored record, whose product may since have left the catalogue. */

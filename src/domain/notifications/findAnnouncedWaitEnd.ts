@@ -1,7 +1,7 @@
 import { max } from 'date-fns/max';
 import type { Catalogue } from '@/domain/content/catalogue';
 import { findWaitingDose, getWaitEnd, listActiveDoses } from '@/domain/doses/doseLog';
-import { findLastWait, getPlanDoseId, listPlanSteps } from '@/domain/plan/planProgress';
+import { findLastWait, findTickedStep, listPlanSteps } from '@/domain/plan/planProgress';
 import { listDosesSinceRefill } from '@/domain/tubs/refill';
 import type { DoseRecord } from '@/domain/types';
 import type { TubHistory } from './types';
@@ -9,10 +9,7 @@ import type { TubHistory } from './types';
 /** A plan's dose is announced only while its step is ticked and its plan is not superseded. */
 function isAnnounced(dose: DoseRecord, { plans, steps }: TubHistory): boolean {
   if (dose.source !== 'plan') return true;
-  const step = steps.find(
-    ({ id, done, productId }) =>
-      done && productId === dose.productId && getPlanDoseId(id) === dose.id,
-  );
+  const step = findTickedStep(steps, dose);
   return plans.some((plan) => plan.id === step?.planId && plan.status !== 'superseded');
 }
 

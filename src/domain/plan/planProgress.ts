@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { deriveId } from '@/domain/deriveId';
 import { MIN_SAFE_SANITIZER_PPM } from '@/domain/readings/limits';
 import { isSanitizerParameter } from '@/domain/readings/parameters';
-import type { PlanStep } from '@/domain/types';
+import type { DoseRecord, PlanStep } from '@/domain/types';
 
 export interface Wait {
   start: Date;
@@ -12,6 +12,14 @@ export interface Wait {
 /** A step owns one dose record, so ticking it on two phones logs the dose once. */
 export function getPlanDoseId(stepId: string): string {
   return deriveId('plan-step', stepId);
+}
+
+/** Returns the ticked step that logged `dose`. The product check avoids most id derivations. */
+export function findTickedStep(steps: readonly PlanStep[], dose: DoseRecord): PlanStep | undefined {
+  return steps.find(
+    ({ id, done, productId }) =>
+      done && productId === dose.productId && getPlanDoseId(id) === dose.id,
+  );
 }
 
 export function listPlanSteps(steps: readonly PlanStep[], planId: string | undefined): PlanStep[] {

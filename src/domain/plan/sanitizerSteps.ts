@@ -1,4 +1,4 @@
-import { getProduct, PRODUCT_IDS } from '@/domain/content/catalogue';
+import { getProduct, PRODUCT_IDS, RAISING_PRODUCT_IDS } from '@/domain/content/catalogue';
 import {
   BLEACHED_ZERO_ADVICE,
   FALSE_COMBINED_CHLORINE_ADVICE,
@@ -20,8 +20,7 @@ function buildLevelSteps(reading: AssessedReading, context: PlanContext): StepDr
   if (reading.level === 'ideal') return [];
   if (reading.level === 'high') return [buildHighSanitizerStep(reading, context)];
 
-  const productId =
-    context.sanitizer === 'chlorine' ? PRODUCT_IDS.chlorineGranules : PRODUCT_IDS.bromineGranules;
+  const productId = RAISING_PRODUCT_IDS[getSanitizerParameter(context.sanitizer)];
   const dose = calculateSanitizerDose(
     getProduct(context.content, productId),
     context.tub,

@@ -1,4 +1,4 @@
-import { getProduct, getRange, PRODUCT_IDS } from '@/domain/content/catalogue';
+import { getProduct, getRange, PRODUCT_IDS, RAISING_PRODUCT_IDS } from '@/domain/content/catalogue';
 import { GUIDE_IDS } from '@/domain/content/guideIds';
 import { PARAMETERS } from '@/domain/readings/parameters';
 import type { Content, InstructionStep, ProblemGuide } from '@/domain/types';
@@ -8,13 +8,9 @@ type References = Pick<InstructionStep, 'productId' | 'bromineProductId' | 'guid
 
 /** The products whose dose the plan calculates from a change in a reading. */
 const BALANCING_PRODUCT_IDS = [
-  PRODUCT_IDS.alkalinityUp,
+  ...Object.values(RAISING_PRODUCT_IDS),
   PRODUCT_IDS.alkalinityDown,
-  PRODUCT_IDS.phUp,
   PRODUCT_IDS.phDown,
-  PRODUCT_IDS.calciumUp,
-  PRODUCT_IDS.chlorineGranules,
-  PRODUCT_IDS.bromineGranules,
 ];
 
 function assertResolves(

@@ -1,7 +1,7 @@
 import type { Dose } from '@/domain/doses/doseAmount';
 import type { DoseRecord } from '@/domain/types';
 import { createUpsert } from '@/services/sync/edits';
-import type { Edit, Snapshot } from '@/services/sync/types';
+import type { BuildEdits, Edit, Snapshot } from '@/services/sync/types';
 import type { Account } from '@/stores/account';
 import { selectTubRecords } from '@/stores/selectors';
 
@@ -14,14 +14,14 @@ export interface DoseEntry extends Dose {
   waitMinutes?: number;
 }
 
-/** Builds the edits, such as a tick, that are stored atomically with a dose. */
-export type BuildRelatedEdits = (snapshot: Snapshot) => Edit[];
-
-/** The one action that logs a dose. Screens reach it through `useConfirmDose`. */
+/**
+ * The one action that logs a dose. Screens reach it through `useConfirmDose`. The related edits,
+ * such as a tick, are stored atomically with it.
+ */
 export function recordDose(
   account: Account,
   entry: DoseEntry,
-  buildRelatedEdits?: BuildRelatedEdits,
+  buildRelatedEdits?: BuildEdits,
 ): Promise<void> {
   const { id, tubId, product, amount, source, waitMinutes = product.waitMinutes } = entry;
   const addedAt = account.getNow().toISOString();
@@ -53,7 +53,7 @@ function buildDoseEdits(
 export function withdrawDose(
   account: Account,
   dose: Pick<DoseRecord, 'id' | 'tubId'>,
-  buildRelatedEdits?: BuildRelatedEdits,
+  buildRelatedEdits?: BuildEdits,
 ): Promise<void> {
   const withdrawnAt = account.getNow().toISOString();
   return account.commit((snapshot) => [

@@ -1,4 +1,4 @@
-import { getPlanDoseId } from '@/domain/plan/planProgress';
+import { findTickedStep, getPlanDoseId } from '@/domain/plan/planProgress';
 import type { ActionPlan, DoseRecord, PlanStep } from '@/domain/types';
 import { createUpsert } from '@/services/sync/edits';
 import type { Edit } from '@/services/sync/types';
@@ -27,14 +27,10 @@ export function untickStep(account: Account, step: PlanStep): Promise<void> {
 
 /** Withdraws a dose, and unticks the plan step that logged it. */
 export function removeDose(account: Account, dose: DoseRecord): Promise<void> {
-  return withdrawDose(account, dose, (snapshot) =>
-    selectTubRecords(snapshot, dose.tubId)
-      .steps.filter(
-        (step) =>
-          step.done && step.productId === dose.productId && getPlanDoseId(step.id) === dose.id,
-      )
-      .map(createUntickEdit),
-  );
+  return withdrawDose(account, dose, (snapshot) => {
+    const step = findTickedStep(selectTubRecords(snapshot, dose.tubId).steps, dose);
+    return step ? [createUntickEdit(step)] : [];
+  });
 }
 
 export function completePlan(account: Account, plan: ActionPlan): Promise<void> {
